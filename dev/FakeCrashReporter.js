@@ -1,0 +1,7 @@
+export default class FakeCrashReporter {
+  errors = [];
+
+  reportError = (error) => {
+    this.errors.push(error);
+  };
+}

@@ -1,0 +1,3 @@
+export async function setBrowserLayoutDirection(direction) {
+  document.documentElement.dir = direction;
+}
