@@ -33,8 +33,9 @@ function parseNumber(value) {
   return Number.isFinite(number) ? number : null;
 }
 
+/** Some records are HTML-encoded twice, as in `&amp;#039;`. */
 function decodeText(value) {
-  return decode(String(value ?? ''));
+  return decode(decode(String(value ?? '')));
 }
 
 /** Returns `text` on one line and within `MAX_NAME_LENGTH`, or null when it is blank. */
