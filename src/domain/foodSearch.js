@@ -76,7 +76,7 @@ export function searchIndex(index, query) {
 }
 
 export function isOnlineQuery(query) {
-  const text = normalizeText(query).trim();
+  const text = normalizeWords(query);
   const minLength = CJK_CHARACTER.test(text)
     ? MIN_ONLINE_CJK_QUERY_LENGTH
     : MIN_ONLINE_QUERY_LENGTH;
