@@ -60,9 +60,12 @@ module.exports = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
+    '@sentry/react-native/expo',
+    ['./plugins/withAndroidAccentColor', { light: BRAND_COLOR, dark: '#93c5fd' }],
     './plugins/withDatabaseExcludedFromBackup',
     // Mods run in reverse order, so this plugin must precede expo-notifications.
     './plugins/withoutPushEntitlement',
