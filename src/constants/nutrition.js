@@ -13,5 +13,7 @@ export const GUIDE_G_PER_KG = 0.4;
 export const VERDICT_THRESHOLDS = { low: 0, fair: 3, good: 6, excellent: 10 };
 export const VERDICTS = Object.keys(VERDICT_THRESHOLDS);
 
+/** The amount of food, in grams or millilitres, that nutrition labels refer to. */
+export const LABEL_AMOUNT_G = 100;
 export const KG_PER_LB = 0.4536;
 export const KJ_PER_KCAL = 4.184;

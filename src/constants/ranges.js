@@ -1,5 +1,8 @@
 export const WEIGHT_KG_RANGE = { min: 30, max: 300 };
 export const CUSTOM_GOAL_G_RANGE = { min: 20, max: 400 };
+/** Covers a typed goal and the largest computed one, 300 kg at 2.0 g/kg. */
+export const DAILY_GOAL_G_RANGE = { min: 20, max: 600 };
+export const MEAL_GUIDE_G_RANGE = { min: 12, max: 120 };
 export const ENTRY_PROTEIN_G_RANGE = { min: 0.1, max: 300 };
 export const PERCENT_RANGE = { min: 0, max: 100 };
 

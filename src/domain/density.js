@@ -22,3 +22,19 @@ export function isEnergyPlausible({ proteinPer100g, kcalPer100g }) {
   const density = computeDensity({ proteinPer100g, kcalPer100g }) ?? 0;
   return isInRange(kcalPer100g, KCAL_PER_100G_RANGE) && density <= MAX_PLAUSIBLE_DENSITY;
 }
+
+/**
+ * Returns the denser food and its density as a multiple of the other's, or null when the densities
+ * are equal or one is unknown. `ratio` is null when the other food has no protein.
+ */
+export function compareDensities(firstFood, secondFood) {
+  const densities = [firstFood, secondFood].map(computeDensity);
+  if (densities.includes(null) || densities[0] === densities[1]) {
+    return null;
+  }
+  const lowerDensity = Math.min(...densities);
+  return {
+    denserFood: densities[0] > densities[1] ? firstFood : secondFood,
+    ratio: lowerDensity === 0 ? null : roundToTenth(Math.max(...densities) / lowerDensity),
+  };
+}

@@ -4,7 +4,6 @@
  */
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfWeek } from 'date-fns/endOfWeek';
 import { formatISO } from 'date-fns/formatISO';
@@ -51,9 +50,4 @@ export function getWeekEnd(dateKey, firstWeekday) {
 /** Returns the inclusive period of `dayCount` days that ends on `endDate`. */
 export function getTrailingPeriod(endDate, dayCount) {
   return { startDate: shiftDays(endDate, 1 - dayCount), endDate };
-}
-
-export function listDates({ startDate, endDate }) {
-  const interval = { start: toLocalDate(startDate), end: toLocalDate(endDate) };
-  return eachDayOfInterval(interval).map(toDateKey);
 }
