@@ -1,0 +1,119 @@
+import { t } from 'i18next';
+import { shiftDays, toLocalDate } from '../utils/dates';
+import { roundToTenth } from '../utils/rounding';
+
+export const MISSING_VALUE = '–';
+
+const NUMBER_STYLES = {
+  decimal: { maximumFractionDigits: 4 },
+  density: { minimumFractionDigits: 1, maximumFractionDigits: 1 },
+  factor: { minimumFractionDigits: 1, maximumFractionDigits: 2 },
+  input: { maximumFractionDigits: 2, useGrouping: false },
+  percent: { style: 'percent' },
+};
+const DATE_STYLES = {
+  full: { weekday: 'long', month: 'long', day: 'numeric' },
+  medium: { year: 'numeric', month: 'short', day: 'numeric' },
+  monthDay: { month: 'short', day: 'numeric' },
+  monthYear: { month: 'long', year: 'numeric' },
+  month: { month: 'short' },
+  weekdayName: { weekday: 'long' },
+  weekday: { weekday: 'short' },
+  weekdayInitial: { weekday: 'narrow' },
+};
+// A date without a daylight-saving change in any zone, for formatting a time of day.
+const REFERENCE_DATE = '2001-01-15';
+
+let activeLocale = { languageTag: 'en', is24Hour: null };
+// Constructing an Intl formatter costs far more than using one.
+const formatters = new Map();
+
+export function setFormatLocale(locale) {
+  activeLocale = locale;
+  formatters.clear();
+}
+
+export function formatNumber(value, style = 'decimal') {
+  return getFormatter(Intl.NumberFormat, style, NUMBER_STYLES[style]).format(value);
+}
+
+/** Returns `value` as editable text that `parseDecimal` accepts; null gives an empty field. */
+export function formatInputNumber(value) {
+  return value === null ? '' : formatNumber(value, 'input');
+}
+
+export function formatPercent(percent) {
+  return formatNumber(percent / 100, 'percent');
+}
+
+/** `unit` is `g`, `ml`, `kg` or `lb`. */
+export function formatQuantity(value, unit) {
+  return t(`quantity.${unit}`, { value: roundToTenth(value) });
+}
+
+export function formatGrams(value) {
+  return formatQuantity(value, 'g');
+}
+
+export function formatDate(dateKey, style) {
+  const options = { ...DATE_STYLES[style], calendar: 'gregory' };
+  return getFormatter(Intl.DateTimeFormat, style, options).format(toLocalDate(dateKey));
+}
+
+/** Returns the abbreviated weekday, or its initial in a language that has no abbreviation. */
+export function formatWeekday(dateKey) {
+  const weekday = formatDate(dateKey, 'weekday');
+  return weekday === formatDate(dateKey, 'weekdayName')
+    ? formatDate(dateKey, 'weekdayInitial')
+    : weekday;
+}
+
+/** Formats `dateKey` in `style`, or with its year when that is not the year of `today`. */
+export function formatDateInYear(dateKey, style, today) {
+  return formatDate(dateKey, isSameYear(dateKey, today) ? style : 'medium');
+}
+
+export function formatRelativeDate(dateKey, today) {
+  if (dateKey === today) {
+    return t('common.today');
+  }
+  if (dateKey === shiftDays(today, -1)) {
+    return t('common.yesterday');
+  }
+  return formatDateInYear(dateKey, 'monthDay', today);
+}
+
+export function formatPeriod({ startDate, endDate }) {
+  const style = isSameYear(startDate, endDate) ? 'monthDay' : 'medium';
+  return `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`;
+}
+
+export function formatTime(timeKey) {
+  const options = { timeStyle: 'short' };
+  if (activeLocale.is24Hour !== null) {
+    options.hourCycle = activeLocale.is24Hour ? 'h23' : 'h12';
+  }
+  const time = toLocalDate(REFERENCE_DATE, timeKey);
+  return getFormatter(Intl.DateTimeFormat, 'time', options).format(time);
+}
+
+/** Joins independent facts into one line, leaving out empty ones. */
+export function joinDetails(...details) {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Joins items with the language's list separator, leaving out empty ones. */
+export function joinList(...items) {
+  return items.filter(Boolean).join(t('common.listSeparator'));
+}
+
+function isSameYear(firstDateKey, secondDateKey) {
+  return firstDateKey.slice(0, 4) === secondDateKey.slice(0, 4);
+}
+
+function getFormatter(Formatter, style, options) {
+  if (!formatters.has(style)) {
+    formatters.set(style, new Formatter(activeLocale.languageTag, options));
+  }
+  return formatters.get(style);
+}
