@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from './Button';
+import DeleteDialog from './DeleteDialog';
+
+/** Asks with `title` and `message` before it calls `onDelete`. */
+export default function DeleteButton(dialogProps) {
+  const { t } = useTranslation();
+  const [isAsking, setIsAsking] = useState(false);
+
+  return (
+    <>
+      <Button
+        variant="secondaryDanger"
+        icon="trash-outline"
+        label={t('common.delete')}
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && <DeleteDialog {...dialogProps} onClose={() => setIsAsking(false)} />}
+    </>
+  );
+}
