@@ -1,0 +1,30 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { validateOptionalName } from '../../../components/fieldValidators';
+import MealPicker from '../../../components/MealPicker';
+import FormField from '../../../components/ui/FormField';
+import { useSelectedMeal } from '../useSelectedMeal';
+import DateTimeFields from './DateTimeFields';
+
+export default function EntryDetailFields({ editedEntry }) {
+  const { t } = useTranslation();
+  const { setValue } = useFormContext();
+  const meal = useSelectedMeal();
+
+  return (
+    <>
+      <FormField
+        name="name"
+        validate={validateOptionalName}
+        label={t('entry.nameLabel')}
+        isLabelHidden
+        enterKeyHint="done"
+      />
+      <MealPicker
+        value={meal}
+        onChange={(value) => setValue('meal', value, { shouldDirty: true })}
+      />
+      <DateTimeFields editedEntry={editedEntry} />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import TabHeader from '../../../components/TabHeader';
+import IconButton from '../../../components/ui/IconButton';
+import { useToday } from '../../../context/StoreContext';
+import { useOpenScan } from '../../../hooks/useScans';
+import { formatDate } from '../../../i18n/format';
+
+function HomeHeader() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const openScan = useOpenScan();
+
+  return (
+    <TabHeader title={t('common.today')} caption={formatDate(today, 'full')}>
+      <IconButton
+        icon="search"
+        label={t('search.title')}
+        onPress={() => navigation.navigate('Search')}
+      />
+      <IconButton icon="barcode-outline" label={t('scan.title')} onPress={openScan} />
+    </TabHeader>
+  );
+}
+
+export default memo(HomeHeader);
