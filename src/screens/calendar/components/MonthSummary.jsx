@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import Columns from '../../../components/ui/Columns';
+import Legend from '../../../components/ui/Legend';
+import ProgressRing from '../../../components/ui/ProgressRing';
+import StatCard from '../../../components/ui/StatCard';
+import { computeStatistics } from '../../../domain/trends';
+import { formatGrams, formatNumber, MISSING_VALUE } from '../../../i18n/format';
+
+export default function MonthSummary({ days }) {
+  const { t } = useTranslation();
+  const { reachedDayCount, loggedDayCount, averageG } = computeStatistics(days);
+
+  return (
+    <>
+      <Legend
+        items={[
+          { label: t('progress.reached'), color: 'successSolid' },
+          {
+            label: t('progress.partial'),
+            symbol: <ProgressRing percent={70} size={12} thickness={2} />,
+          },
+        ]}
+      />
+      <Columns minWidth={350}>
+        <StatCard
+          icon="checkmark-circle"
+          tone="success"
+          label={t('statistics.daysReached')}
+          value={formatNumber(reachedDayCount)}
+        />
+        <StatCard
+          icon="create"
+          label={t('statistics.daysLogged')}
+          value={formatNumber(loggedDayCount)}
+        />
+        <StatCard
+          icon="analytics"
+          label={t('statistics.dailyAverage')}
+          value={averageG === null ? MISSING_VALUE : formatGrams(averageG)}
+        />
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import FieldError from '../../../components/ui/FieldError';
+import { SPACING } from '../../../constants/layout';
+
+/** Outcomes that are absent here, such as a cancellation, need no message. */
+const OUTCOME_COLORS = {
+  pending: 'warning',
+  failed: 'danger',
+  nothingToRestore: 'warning',
+  restoreFailed: 'danger',
+};
+
+export default function StoreNotice({ outcome }) {
+  const { t } = useTranslation();
+  const color = OUTCOME_COLORS[outcome];
+  return (
+    <FieldError
+      isCentered
+      color={color}
+      message={color && t(`storeOutcomes.${outcome}`)}
+      style={styles.notice}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: SPACING.md },
+});
