@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import IconButton from '../../components/ui/IconButton';
+import Screen from '../../components/ui/Screen';
+import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useOpenScan } from '../../hooks/useScans';
+import FoodSearch from './components/FoodSearch';
+import { useFoodNavigation } from './useFoodNavigation';
+
+/** A new `loggedAt` route param starts the search again, with an empty and focused field. */
+export default function SearchScreen({ route }) {
+  const { t } = useTranslation();
+  const { flowParams } = useFoodNavigation();
+  const openScan = useOpenScan();
+
+  return (
+    <Screen>
+      <ScreenHeader title={flowParams.comparedFood ? t('compare.pickTitle') : t('search.title')}>
+        <IconButton
+          icon="barcode-outline"
+          label={t('scan.title')}
+          onPress={() => openScan(flowParams)}
+        />
+      </ScreenHeader>
+      <FoodSearch key={route.params?.loggedAt} />
+    </Screen>
+  );
+}

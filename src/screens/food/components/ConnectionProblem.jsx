@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/ui/Button';
+import EmptyState from '../../../components/ui/EmptyState';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useFoodNavigation } from '../useFoodNavigation';
+
+/** `status` is `offline` or `busy`. `children` are further actions. */
+export default function ConnectionProblem({ status, onRetry, style, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { destination, comparedFood } = useFoodNavigation().flowParams;
+  useAnnouncement(t('connection.title'));
+
+  return (
+    <EmptyState
+      icon="cloud-offline"
+      tone="neutral"
+      title={t('connection.title')}
+      message={t(`connection.${status}`)}
+      style={style}
+    >
+      {!comparedFood && (
+        <Button
+          label={t('connection.logManually')}
+          onPress={() => navigation.replace('AddEntry', destination)}
+        />
+      )}
+      <Button variant="secondary" label={t('common.retry')} onPress={onRetry} />
+      {children}
+    </EmptyState>
+  );
+}
