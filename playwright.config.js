@@ -1,0 +1,26 @@
+const { defineConfig } = require('@playwright/test');
+const which = require('which');
+
+const PORT = Number(process.env.PREVIEW_PORT ?? 4173);
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'dot',
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  projects: [
+    { name: 'tests', testMatch: '*.spec.js' },
+    { name: 'screenshots', testMatch: 'screenshots.js' },
+  ],
+  webServer: { command: `sirv dev/dist --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
+});
