@@ -1,24 +1,18 @@
-const { readdirSync } = require('node:fs');
-const path = require('node:path');
 const { version } = require('./package.json');
 const LANGUAGES = require('./src/constants/languages.json');
 
 const APPLICATION_ID = 'com.aminote.app';
 const BRAND_COLOR = '#2563eb';
-const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
 
 function readInfoPlistStrings(language) {
-  const { system } = require(path.join(LOCALES_DIRECTORY, `${language}.json`));
+  const { system } = require(`./src/i18n/locales/${language}.json`);
   return { NSCameraUsageDescription: system.cameraPermission };
 }
 
 function readNativeLocales() {
-  const languages = readdirSync(LOCALES_DIRECTORY)
-    .filter((fileName) => fileName.endsWith('.json'))
-    .map((fileName) => path.basename(fileName, '.json'));
   return Object.fromEntries(
-    languages.map((language) => [
-      LANGUAGES[language].languageTag,
+    Object.entries(LANGUAGES).map(([language, { languageTag }]) => [
+      languageTag,
       { ios: readInfoPlistStrings(language) },
     ]),
   );

@@ -7,5 +7,5 @@ module.exports = {
   ...sharedConfig,
   platforms: ['ios', 'android', 'web'],
   icon: '../assets/icon.png',
-  web: { favicon: './favicon.png' },
+  web: { favicon: require.resolve('./favicon.png') },
 };

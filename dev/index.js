@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import App from '../src/App';
 import PremiumBanner from '../src/components/PremiumBanner';
 import { createFoodClient } from '../src/services/openFoodFacts/client';
+import { installBrowserAppearance } from './browserAppearance';
 import { browserFileService } from './browserFileService';
 import { setBrowserLayoutDirection } from './browserLayoutDirection';
 import { setBrowserTextScale } from './browserTextScale';
@@ -63,6 +64,9 @@ const services = {
 
 if (parameters.premium) {
   services.billing.grantProduct(parameters.premium);
+}
+if (isBrowser) {
+  installBrowserAppearance();
 }
 if (isBrowser && parameters.textScale) {
   setBrowserTextScale(Number(parameters.textScale));

@@ -9,10 +9,7 @@ import ButtonRow from './ui/ButtonRow';
 import Dialog from './ui/Dialog';
 import ProgressBar from './ui/ProgressBar';
 
-/**
- * Shows the current step of `useBackupRestore`. Every step returns the same Dialog element, because
- * iOS cannot present one modal while it dismisses another.
- */
+/** Shows the current step of `useBackupRestore`. */
 export default function RestoreDialog({ restore: { state, confirmRestore, cancelRestore } }) {
   const { t } = useTranslation();
   const profile = useProfile();

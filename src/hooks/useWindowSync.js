@@ -1,12 +1,19 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
+import { Appearance } from 'react-native';
 import { useServices } from '../context/ServicesContext';
+import { useSettings } from '../context/StoreContext';
 import { useTheme } from '../context/ThemeContext';
 
-/** Applies the theme's background and layout direction to the native window. Mount once. */
+/** Applies the theme and layout direction to the native window and its dialogs. Mount once. */
 export function useWindowSync() {
   const { setLayoutDirection } = useServices();
   const { colors, direction } = useTheme();
+  const { colorScheme } = useSettings();
+
+  useEffect(() => {
+    Appearance.setColorScheme(colorScheme === 'system' ? 'unspecified' : colorScheme);
+  }, [colorScheme]);
 
   useEffect(() => {
     setBackgroundColorAsync(colors.background);

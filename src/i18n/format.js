@@ -56,8 +56,7 @@ export function formatGrams(value) {
 }
 
 export function formatDate(dateKey, style) {
-  const options = { ...DATE_STYLES[style], calendar: 'gregory' };
-  return getFormatter(Intl.DateTimeFormat, style, options).format(toLocalDate(dateKey));
+  return getFormatter(Intl.DateTimeFormat, style, DATE_STYLES[style]).format(toLocalDate(dateKey));
 }
 
 /** Returns the abbreviated weekday, or its initial in a language that has no abbreviation. */
@@ -89,7 +88,7 @@ export function formatPeriod({ startDate, endDate }) {
 }
 
 export function formatTime(timeKey) {
-  const options = { timeStyle: 'short' };
+  const options = { hour: activeLocale.is24Hour ? '2-digit' : 'numeric', minute: '2-digit' };
   if (activeLocale.is24Hour !== null) {
     options.hourCycle = activeLocale.is24Hour ? 'h23' : 'h12';
   }
@@ -113,7 +112,9 @@ function isSameYear(firstDateKey, secondDateKey) {
 
 function getFormatter(Formatter, style, options) {
   if (!formatters.has(style)) {
-    formatters.set(style, new Formatter(activeLocale.languageTag, options));
+    // Date keys are Gregorian. Hermes on iOS honours the calendar only as an extension of the tag.
+    const [baseTag] = activeLocale.languageTag.split('-u-');
+    formatters.set(style, new Formatter(`${baseTag}-u-ca-gregory`, options));
   }
   return formatters.get(style);
 }

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { MEAL_ICONS } from '../../constants/appearance';
 import { MEALS } from '../../constants/nutrition';
 import { PERCENT_RANGE } from '../../constants/ranges';
@@ -34,6 +34,11 @@ export default function SplitField({ goalG }) {
     difference: formatPercent(Math.abs(excess)),
   };
 
+  function handleStep(meal, percent) {
+    onChange({ ...mealSplit, [meal]: percent });
+    AccessibilityInfo.announceForAccessibility(formatPercent(percent));
+  }
+
   function renderStepButton(meal, step) {
     const percent = clampToRange(mealSplit[meal] + step, PERCENT_RANGE);
     return (
@@ -43,7 +48,7 @@ export default function SplitField({ goalG }) {
         icon={step > 0 ? 'add' : 'remove'}
         label={joinList(t(`meals.${meal}`), step > 0 ? t('common.increase') : t('common.decrease'))}
         disabled={percent === mealSplit[meal]}
-        onPress={() => onChange({ ...mealSplit, [meal]: percent })}
+        onPress={() => handleStep(meal, percent)}
       />
     );
   }
@@ -60,7 +65,7 @@ export default function SplitField({ goalG }) {
             detail={
               <Row gap="xs">
                 {renderStepButton(meal, -STEP_POINTS)}
-                <AppText aria-live="polite" weight="bold" isCentered style={styles.percent}>
+                <AppText weight="bold" isCentered style={styles.percent}>
                   {formatPercent(mealSplit[meal])}
                 </AppText>
                 {renderStepButton(meal, STEP_POINTS)}

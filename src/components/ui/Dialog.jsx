@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { SHADOWS } from '../../constants/colors';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useTheme, useThemedStyles } from '../../context/ThemeContext';
 import EmptyState from './EmptyState';
+import ModalLayer from './ModalLayer';
 
 /** An icon-topped modal dialog, shown while mounted. Android's Back button calls `onClose`. */
 export default function Dialog({ onClose, ...contentProps }) {
@@ -16,24 +17,17 @@ export default function Dialog({ onClose, ...contentProps }) {
   }, []);
 
   return (
-    <Modal
-      aria-label={contentProps.title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={contentProps.title} onClose={onClose}>
       <ScrollView
         style={styles.scrim}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       >
-        <View dir={direction} style={styles.dialog} onAccessibilityEscape={onClose}>
+        <View dir={direction} style={styles.dialog}>
           <EmptyState {...contentProps} />
         </View>
       </ScrollView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

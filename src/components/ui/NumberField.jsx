@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useTheme } from '../../context/ThemeContext';
+import { useSelectAllOnFocus } from '../../hooks/useSelectAllOnFocus';
 import { formatNumber } from '../../i18n/format';
 import AppText from './AppText';
 import AppTextInput from './AppTextInput';
@@ -14,10 +15,12 @@ export default function NumberField({
   unit,
   caption,
   error,
+  onChangeText,
   variant = 'display',
   ...inputProps
 }) {
   const { colors } = useTheme();
+  const textProps = useSelectAllOnFocus(value, onChangeText);
   const placeholder = formatNumber(0);
 
   return (
@@ -33,12 +36,11 @@ export default function NumberField({
               aria-label={label}
               variant={variant}
               color={error ? 'danger' : 'text'}
-              value={value}
               placeholder={placeholder}
               placeholderTextColor={colors.neutralBar}
               inputMode="decimal"
-              selectTextOnFocus
               style={styles.input}
+              {...textProps}
               {...inputProps}
             />
           </View>

@@ -1,6 +1,11 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
 import { useRef } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -21,7 +26,7 @@ export default function PressableScale({ onPress, disabled, style, ...pressableP
       return;
     }
     isBusyRef.current = true;
-    impactAsync(ImpactFeedbackStyle.Light);
+    playTapHaptic();
     try {
       await onPress();
     } finally {
@@ -40,6 +45,13 @@ export default function PressableScale({ onPress, disabled, style, ...pressableP
       {...pressableProps}
     />
   );
+}
+
+// On Android an impact runs the vibration motor, which is too strong for every tap.
+function playTapHaptic() {
+  return Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : impactAsync(ImpactFeedbackStyle.Light);
 }
 
 const styles = StyleSheet.create({

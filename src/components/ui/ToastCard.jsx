@@ -18,6 +18,7 @@ export default function ToastCard({ title, detail, isError, onUndo }) {
     return onUndo();
   }
 
+  // The toast's swipe would cancel a press on Undo after two points of movement.
   return (
     <Row gap="md" style={styles.toast}>
       {isError && <Icon name="alert-circle" size={24} color="warningBar" />}
@@ -32,7 +33,13 @@ export default function ToastCard({ title, detail, isError, onUndo }) {
         )}
       </View>
       {onUndo && (
-        <Button isSmall label={t('common.undo')} onPress={handleUndo} style={styles.undo} />
+        <Button
+          isSmall
+          label={t('common.undo')}
+          cancelable={false}
+          onPress={handleUndo}
+          style={styles.undo}
+        />
       )}
     </Row>
   );

@@ -1,19 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import TabScrollScreen from '../../components/TabScrollScreen';
 import { useIsPremium, useToday } from '../../context/StoreContext';
 import { getMonthPeriod } from '../../domain/calendar';
 import { canViewMonth } from '../../domain/freeTierLimits';
 import { useDaySummaries } from '../../hooks/useHistory';
+import { formatDate } from '../../i18n/format';
 import { getMonthStart, shiftMonths } from '../../utils/dates';
 import LockedHistory from './components/LockedHistory';
 import MonthGrid from './components/MonthGrid';
 import MonthPager from './components/MonthPager';
 import MonthSummary from './components/MonthSummary';
+import { useMonthSwipe } from './useMonthSwipe';
 
-export default function CalendarScreen() {
+export default function CalendarScreen({ navigation }) {
   const { t } = useTranslation();
   const today = useToday();
   const isPremium = useIsPremium();
@@ -26,15 +29,31 @@ export default function CalendarScreen() {
     placeholderData: keepPreviousData,
   });
 
+  function handleShift(monthCount) {
+    if (monthOffset + monthCount <= 0) {
+      setMonthOffset(monthOffset + monthCount);
+      AccessibilityInfo.announceForAccessibility(
+        formatDate(shiftMonths(monthStart, monthCount), 'monthYear'),
+      );
+    }
+  }
+
+  const { isSwiping, ...swipe } = useMonthSwipe(handleShift);
+  const handleSelectDate = useCallback(
+    (date) => !isSwiping() && navigation.navigate('DayDetail', { date }),
+    [isSwiping, navigation],
+  );
+
   return (
     <TabScrollScreen title={t('tabs.calendar')}>
       <MonthPager
         monthStart={monthStart}
         hasNext={monthOffset < 0}
-        onShift={(monthCount) => setMonthOffset(Math.min(0, monthOffset + monthCount))}
+        swipe={swipe}
+        onShift={handleShift}
       >
         {isVisible ? (
-          days && <MonthGrid days={days} />
+          days && <MonthGrid days={days} onSelectDate={handleSelectDate} />
         ) : (
           <LockedHistory title={t('calendar.lockedMonthTitle')} />
         )}

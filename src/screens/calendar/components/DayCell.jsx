@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText';
@@ -13,8 +12,7 @@ import { toLocalDate } from '../../../utils/dates';
 
 const MARK_SIZE = 36;
 
-function DayCell({ day, today }) {
-  const navigation = useNavigation();
+function DayCell({ day, today, onSelectDate }) {
   const styles = useThemedStyles(createStyles);
   const progress = computeDayProgress(day);
   const dayOfMonth = formatNumber(toLocalDate(day.date).getDate());
@@ -41,7 +39,7 @@ function DayCell({ day, today }) {
   return (
     <PressableScale
       aria-label={describeCalendarDay(day.date, progress)}
-      onPress={() => navigation.navigate('DayDetail', { date: day.date })}
+      onPress={() => onSelectDate(day.date)}
       style={[styles.cell, day.date === today && styles.today]}
     >
       {progress.state === 'partial' ? (

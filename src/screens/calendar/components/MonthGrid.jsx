@@ -8,7 +8,7 @@ import { formatDate } from '../../../i18n/format';
 import DayCell from './DayCell';
 
 /** `days` holds a summary for each day of one month. */
-function MonthGrid({ days }) {
+function MonthGrid({ days, onSelectDate }) {
   const { firstWeekday } = useLocale();
   const today = useToday();
   const weeks = buildMonthGrid(days, firstWeekday);
@@ -33,7 +33,7 @@ function MonthGrid({ days }) {
         <View key={rowIndex} style={styles.week}>
           {week.map((day, columnIndex) => (
             <View key={columnIndex} style={styles.cell}>
-              {day && <DayCell day={day} today={today} />}
+              {day && <DayCell day={day} today={today} onSelectDate={onSelectDate} />}
             </View>
           ))}
         </View>

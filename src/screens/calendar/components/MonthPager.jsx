@@ -1,30 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import AppText from '../../../components/ui/AppText';
 import Card from '../../../components/ui/Card';
 import IconButton from '../../../components/ui/IconButton';
 import Row from '../../../components/ui/Row';
 import { SPACING } from '../../../constants/layout';
-import { useTheme } from '../../../context/ThemeContext';
 import { formatDate } from '../../../i18n/format';
 
-const SWIPE_SLOP = 16;
-const SWIPE_DISTANCE = 48;
-
-/** The month card. Its arrows and a horizontal swipe call `onShift` with 1 or -1. */
-export default function MonthPager({ monthStart, hasNext, onShift, children }) {
+/** The month card. Its arrows call `onShift` with 1 or -1; `swipe` is from useMonthSwipe. */
+export default function MonthPager({ monthStart, hasNext, swipe, onShift, children }) {
   const { t } = useTranslation();
-  const { direction } = useTheme();
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
-    .failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) >= SWIPE_DISTANCE) {
-        onShift(Math.sign(direction === 'rtl' ? translationX : -translationX));
-      }
-    });
 
   return (
     <Card style={styles.card}>
@@ -37,7 +24,7 @@ export default function MonthPager({ monthStart, hasNext, onShift, children }) {
         />
         <AppText
           role="heading"
-          aria-live="polite"
+
           variant="heading"
           isCentered
           style={styles.title}
@@ -52,17 +39,15 @@ export default function MonthPager({ monthStart, hasNext, onShift, children }) {
           onPress={() => onShift(1)}
         />
       </Row>
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View collapsable={false} style={styles.page}>
-          {children}
-        </View>
+      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+        <Animated.View style={[styles.page, swipe.dragStyle]}>{children}</Animated.View>
       </GestureDetector>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.sm },
+  card: { overflow: 'hidden', padding: SPACING.sm },
   title: { flex: 1 },
   page: { minHeight: 323 },
 });

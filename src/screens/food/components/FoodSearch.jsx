@@ -1,6 +1,7 @@
 import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Icon from '../../../components/ui/Icon';
 import IconButton from '../../../components/ui/IconButton';
 import TextField from '../../../components/ui/TextField';
@@ -46,11 +47,14 @@ export default function FoodSearch() {
           }
         />
       </View>
-      <SearchResults query={query} />
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.results}>
+        <SearchResults query={query} />
+      </KeyboardAvoidingView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
+  results: { flex: 1 },
 });
