@@ -34,14 +34,12 @@ const name = fc
   .oneof(fc.string(), fc.string({ unit: 'binary', maxLength: 100, size: 'max' }))
   .map((text) => text.trim())
   .filter((text) => text !== '');
-const mealSplit = fc
-  .tuple(fc.nat(33), fc.nat(34), fc.nat(33))
-  .map(([breakfast, lunch, snack]) => ({
-    breakfast,
-    lunch,
-    snack,
-    dinner: 100 - breakfast - lunch - snack,
-  }));
+const mealSplit = fc.tuple(fc.nat(33), fc.nat(34), fc.nat(33)).map(([breakfast, lunch, snack]) => ({
+  breakfast,
+  lunch,
+  snack,
+  dinner: 100 - breakfast - lunch - snack,
+}));
 
 const profile = fc.record({
   goalType: fc.constantFrom(...GOAL_TYPES),
