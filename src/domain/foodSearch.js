@@ -53,13 +53,14 @@ function rankEntry({ name, text }, exactNames, terms) {
 export function buildSearchIndex(foods) {
   return foods.map((food) => {
     const name = normalizeWords(food.name);
+    const details = [food.brand, food.keywords].join(' ').trim();
     // With a space on both sides of each word, `includes` can test for word boundaries.
-    const text = food.brand ? ` ${name} ${normalizeWords(food.brand)} ` : ` ${name} `;
+    const text = details ? ` ${name} ${normalizeWords(details)} ` : ` ${name} `;
     return { food, name, text };
   });
 }
 
-/** Returns the foods whose name or brand contains every word of `query`, best match first. */
+/** Returns the foods whose name, brand or keywords contain every word of `query`, best match first. */
 export function searchIndex(index, query) {
   const normalizedQuery = normalizeWords(query);
   if (normalizedQuery === '') {

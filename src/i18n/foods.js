@@ -2,12 +2,16 @@ import { t } from 'i18next';
 import STAPLE_FOODS from '../data/stapleFoods.json';
 import { formatGrams, formatQuantity, joinDetails, joinList } from './format';
 
-/** Gives a staple, or a portion of one, its name in the current language. */
+/** Gives a staple, or a portion of one, its name and search keywords in the current language. */
 export function localizeFood(food) {
   if (!food.stapleKey) {
     return food;
   }
-  return { ...food, name: t(`staples.${food.stapleKey}`, { defaultValue: food.name }) };
+  return {
+    ...food,
+    name: t(`staples.${food.stapleKey}`, { defaultValue: food.name }),
+    keywords: t(`stapleKeywords.${food.stapleKey}`, { defaultValue: '' }),
+  };
 }
 
 /** Returns the line under a food's name. */
