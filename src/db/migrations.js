@@ -23,7 +23,8 @@ const MIGRATIONS = [
     `CREATE TABLE settings (
       id INTEGER PRIMARY KEY CHECK (id = 1),
       reminderOn INTEGER NOT NULL CHECK (reminderOn IN (0, 1)),
-      reminderTime TEXT NOT NULL CHECK (reminderTime GLOB '[0-2][0-9]:[0-5][0-9]'),
+      reminderTime TEXT NOT NULL
+        CHECK (reminderTime GLOB '[0-2][0-9]:[0-5][0-9]' AND reminderTime < '24'),
       language TEXT,
       colorScheme TEXT NOT NULL CHECK (colorScheme IN ('system', 'light', 'dark')),
       premium INTEGER NOT NULL CHECK (premium IN (0, 1)),
@@ -39,7 +40,7 @@ const MIGRATIONS = [
     `CREATE TABLE entries (
       id TEXT PRIMARY KEY,
       date TEXT NOT NULL CHECK (date IS date(date)),
-      time TEXT NOT NULL CHECK (time GLOB '[0-2][0-9]:[0-5][0-9]'),
+      time TEXT NOT NULL CHECK (time GLOB '[0-2][0-9]:[0-5][0-9]' AND time < '24'),
       meal TEXT NOT NULL CHECK (meal IN ('breakfast', 'lunch', 'snack', 'dinner')),
       proteinG REAL NOT NULL CHECK (proteinG BETWEEN 0.1 AND 300),
       name TEXT CHECK (length(name) <= 100),
