@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { fillField, pressButton, pressLink, pressRadio, pressTab } from '../support/actions';
 import { buildEntry, buildFood, YESTERDAY } from '../support/builders';
@@ -77,11 +77,13 @@ describe('amount', () => {
     await openFood('Skyr');
 
     await pressRadio('Grams');
+    // The mocked TextInput emits no focus event for `autoFocus`.
+    fireEvent(screen.getByLabelText('Amount of food'), 'focus');
 
     expect(screen.getByLabelText('Amount of food').props).toMatchObject({
       value: '150',
       autoFocus: true,
-      selectTextOnFocus: true,
+      selection: { start: 0, end: 3 },
     });
   });
 

@@ -225,10 +225,13 @@ describe('"+" on a row', () => {
   });
 
   test('opens a focused field with one serving selected', () => {
+    // The mocked TextInput emits no focus event for `autoFocus`.
+    fireEvent(screen.getByLabelText('Amount of food'), 'focus');
+
     expect(screen.getByLabelText('Amount of food').props).toMatchObject({
       value: '150',
       autoFocus: true,
-      selectTextOnFocus: true,
+      selection: { start: 0, end: 3 },
     });
   });
 

@@ -13,9 +13,8 @@ import {
 import { consumeScans, searchFoods } from '../support/foodSteps';
 import { listPendingNotifications } from '../support/notifications';
 import { renderApp } from '../support/renderApp';
+import { dumpTables } from '../support/tables';
 import { failStatements, openSeededConnection } from '../support/testDatabase';
-
-const USER_TABLES = ['profile', 'dayGoals', 'entries', 'foods', 'presets', 'scanCounters'];
 
 const PHONE_DATA = {
   entries: [buildEntry({ name: 'Eggs' }), buildEntry({ name: 'Tempeh', date: '2026-02-01' })],
@@ -35,13 +34,6 @@ const BACKUP = {
 
 function serializeBackup(fields) {
   return JSON.stringify({ ...BACKUP, ...fields });
-}
-
-async function readRows(connection, tables = [...USER_TABLES, 'settings']) {
-  const queries = tables.map((table) =>
-    connection.getAllAsync(`SELECT * FROM ${table} ORDER BY 1`),
-  );
-  return (await Promise.all(queries)).flat();
 }
 
 async function openSettings(options) {
@@ -90,13 +82,13 @@ describe('backup', () => {
     const { connection, fileService } = await openSettings({
       preferences: { colorScheme: 'dark' },
     });
-    const originalRows = await readRows(connection);
+    const originalTables = await dumpTables(connection);
     await pressButton('Back up to a file');
     await deleteAllData();
 
     await restoreBackup(fileService, fileService.sharedFiles[0].content);
 
-    expect(await readRows(connection)).toEqual(originalRows);
+    expect(await dumpTables(connection)).toEqual(originalTables);
   });
 
   test('a failure to write the file is shown', async () => {
@@ -131,12 +123,12 @@ describe('restore from Settings', () => {
 
   test('Cancel changes nothing', async () => {
     const { connection, fileService } = await openSettings();
-    const originalRows = await readRows(connection);
+    const originalTables = await dumpTables(connection);
     await pickBackup(fileService);
 
     await pressButton('Cancel');
 
-    expect(await readRows(connection)).toEqual(originalRows);
+    expect(await dumpTables(connection)).toEqual(originalTables);
   });
 
   test('a cancelled file picker shows no dialog', async () => {
@@ -149,13 +141,13 @@ describe('restore from Settings', () => {
 
   test('a failed write is shown and changes nothing', async () => {
     const { connection, fileService } = await openSettings();
-    const originalRows = await readRows(connection);
+    const originalTables = await dumpTables(connection);
     failStatements(connection, /INTO entries/);
 
     await restoreBackup(fileService);
 
     expect(screen.getByText('That couldn’t be saved')).toBeOnTheScreen();
-    expect(await readRows(connection)).toEqual(originalRows);
+    expect(await dumpTables(connection)).toEqual(originalTables);
   });
 
   test('a file that claims Premium grants none', async () => {
@@ -220,13 +212,13 @@ describe('restore from Settings', () => {
     '$kind is rejected with its cause and changes nothing',
     async ({ text, sizeBytes, message }) => {
       const { connection, fileService } = await openSettings();
-      const originalRows = await readRows(connection);
+      const originalTables = await dumpTables(connection);
       fileService.nextPickedSizeBytes = sizeBytes;
 
       await pickBackup(fileService, text);
 
       expect(screen.getByText(message)).toBeOnTheScreen();
-      expect(await readRows(connection)).toEqual(originalRows);
+      expect(await dumpTables(connection)).toEqual(originalTables);
     },
   );
 
@@ -323,12 +315,12 @@ describe('Delete all data', () => {
 
   test('Cancel changes nothing', async () => {
     const { connection } = await openSettings();
-    const originalRows = await readRows(connection);
+    const originalTables = await dumpTables(connection);
 
     await pressButton('Delete all data');
     await pressButton('Cancel');
 
-    expect(await readRows(connection)).toEqual(originalRows);
+    expect(await dumpTables(connection)).toEqual(originalTables);
   });
 
   test('shows onboarding again', async () => {
@@ -346,7 +338,14 @@ describe('Delete all data', () => {
 
     await deleteAllData();
 
-    expect(await readRows(connection, USER_TABLES)).toEqual([]);
+    expect(await dumpTables(connection)).toMatchObject({
+      profile: [],
+      dayGoals: [],
+      entries: [],
+      foods: [],
+      presets: [],
+      scanCounters: [],
+    });
   });
 
   test('resets the settings except the purchase state', async () => {
@@ -357,7 +356,7 @@ describe('Delete all data', () => {
 
     await deleteAllData();
 
-    expect(await readRows(connection, ['settings'])).toMatchObject([
+    expect((await dumpTables(connection)).settings).toMatchObject([
       {
         reminderOn: 0,
         reminderTime: '20:00',

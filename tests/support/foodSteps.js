@@ -1,6 +1,6 @@
 /** Sequences of user actions on the food screens. */
-import { screen } from '@testing-library/react-native';
 import { fillField, pressButton } from './actions';
+import { listLabels } from './inspection';
 import { advanceTime, flushUpdates } from './phone';
 
 const SEARCH_DEBOUNCE_MS = 400;
@@ -30,7 +30,5 @@ export async function searchFoods(query) {
 
 /** Returns the accessibility label of each food row, from the top. */
 export function listFoodRows() {
-  return screen
-    .queryAllByRole('button', { name: / of protein per / })
-    .map((row) => row.props.accessibilityLabel);
+  return listLabels('button', / of protein per /);
 }
