@@ -29,4 +29,5 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first flow test of a file also transforms the whole app.
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '1GB',
 };

@@ -1,12 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useEffectEvent } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const VIEWFINDER_COLORS = ['#3b4558', '#1c2433', '#0b101b'];
 
 /** Returns a Scanner that reports `state` and shows a button for each `{ label, barcode }`. */
 export function createFakeScanner({ state = 'ready', samples }) {
   return function FakeScanner({ isActive, onBarcodeScanned, onStatusChange }) {
+    const insets = useSafeAreaInsets();
     const reportStatus = useEffectEvent(() =>
       onStatusChange({ state, hasTorch: state === 'ready' }),
     );
@@ -30,7 +32,7 @@ export function createFakeScanner({ state = 'ready', samples }) {
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
-          style={styles.row}
+          style={[styles.row, { top: insets.top }]}
           contentContainerStyle={styles.rowContent}
         >
           {samples.map(({ label, barcode }) => (
@@ -51,7 +53,7 @@ export function createFakeScanner({ state = 'ready', samples }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, marginTop: 130 },
+  row: { flexGrow: 0, marginTop: 62 },
   rowContent: { gap: 8, paddingHorizontal: 16 },
   pill: {
     height: 44,

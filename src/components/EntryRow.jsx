@@ -28,6 +28,7 @@ function EntryRow({ entry }) {
       onDelete={() => deleteEntry(entry)}
       renderRow={(isSwiping) => (
         <ListRow
+          isTruncated
           icon={MEAL_ICONS[entry.meal]}
           iconTone="neutral"
           title={title}

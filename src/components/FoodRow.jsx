@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/layout';
 import { LABEL_AMOUNT_G } from '../constants/nutrition';
 import { computeDensity, getVerdict } from '../domain/density';
-import { useIsCompact } from '../hooks/useIsCompact';
+import { useIsCompact } from '../hooks/useScreenSize';
 import { describeFoodOrigin } from '../i18n/foods';
 import { formatGrams, formatQuantity, joinList } from '../i18n/format';
 import AddBadge from './ui/AddBadge';
@@ -38,6 +38,7 @@ function FoodRow({ food, onOpen, onAdd }) {
   return (
     <View style={styles.row}>
       <ListRow
+        isTruncated
         title={food.name}
         subtitle={origin}
         detail={figures}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MEAL_ICONS, PROGRESS_TONES } from '../constants/appearance';
 import { SPACING } from '../constants/layout';
-import { useIsCompact } from '../hooks/useIsCompact';
+import { useIsCompact } from '../hooks/useScreenSize';
 import { formatGrams, formatNumber, joinDetails, joinList } from '../i18n/format';
 import AppText from './ui/AppText';
 import IconTile from './ui/IconTile';

@@ -10,6 +10,7 @@ export default function PortionRow({ proteinG, ...rowProps }) {
 
   return (
     <ListRow
+      isTruncated
       aria-label={t('entry.logItem', { name: rowProps.title, grams: proteinG })}
       accessibilityHint={rowProps.subtitle}
       detail={<AppText weight="bold">{formatGrams(proteinG)}</AppText>}

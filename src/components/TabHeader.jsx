@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/layout';
-import { useIsCompact } from '../hooks/useIsCompact';
+import { useIsCompact } from '../hooks/useScreenSize';
 import AppText from './ui/AppText';
 import IconButton from './ui/IconButton';
 import Row from './ui/Row';

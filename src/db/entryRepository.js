@@ -29,6 +29,12 @@ export function listAllEntries(connection) {
   return entryTable.selectRecords(connection, 'ORDER BY date, time, createdAt, id');
 }
 
+/** Returns null when there are no entries. */
+export async function getLatestEntryDate(connection) {
+  const { date } = await connection.getFirstAsync('SELECT MAX(date) AS date FROM entries');
+  return date;
+}
+
 /** Inserts or replaces `entries`. */
 export async function saveEntries(connection, entries) {
   for (const date of new Set(entries.map((entry) => entry.date))) {

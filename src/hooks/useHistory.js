@@ -1,3 +1,4 @@
+import { getLatestEntryDate } from '../db/entryRepository';
 import { getDay, getStreak, listDaySummaries } from '../db/historyQueries';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -18,6 +19,15 @@ export function useDaySummaries(period, queryOptions) {
     queryKey: ['daySummaries', period],
     tables: TABLES,
     read: (connection) => listDaySummaries(connection, period),
+    ...queryOptions,
+  });
+}
+
+export function useLatestEntryDate(queryOptions) {
+  return useDatabaseQuery({
+    queryKey: ['latestEntryDate'],
+    tables: TABLES,
+    read: getLatestEntryDate,
     ...queryOptions,
   });
 }

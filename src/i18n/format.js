@@ -4,6 +4,8 @@ import { roundToTenth } from '../utils/rounding';
 
 export const MISSING_VALUE = '–';
 
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const NUMBER_STYLES = {
   decimal: { maximumFractionDigits: 4 },
   density: { minimumFractionDigits: 1, maximumFractionDigits: 1 },
@@ -13,6 +15,7 @@ const NUMBER_STYLES = {
 };
 const DATE_STYLES = {
   full: { weekday: 'long', month: 'long', day: 'numeric' },
+  abbreviated: { weekday: 'short', month: 'short', day: 'numeric' },
   medium: { year: 'numeric', month: 'short', day: 'numeric' },
   monthDay: { month: 'short', day: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
@@ -96,14 +99,25 @@ export function formatTime(timeKey) {
   return getFormatter(Intl.DateTimeFormat, 'time', options).format(time);
 }
 
+/** Keeps `text`, such as a Latin food name, from reordering right-to-left text around it. */
+export function isolateText(text) {
+  return activeLocale.direction === 'rtl'
+    ? FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE
+    : text;
+}
+
 /** Joins independent facts into one line, leaving out empty ones. */
 export function joinDetails(...details) {
-  return details.filter(Boolean).join(' · ');
+  return joinTexts(details, ' · ');
 }
 
 /** Joins items with the language's list separator, leaving out empty ones. */
 export function joinList(...items) {
-  return items.filter(Boolean).join(t('common.listSeparator'));
+  return joinTexts(items, t('common.listSeparator'));
+}
+
+export function joinTexts(texts, separator) {
+  return texts.filter(Boolean).map(isolateText).join(separator);
 }
 
 function isSameYear(firstDateKey, secondDateKey) {

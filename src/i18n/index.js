@@ -3,26 +3,19 @@ import 'intl-pluralrules';
 
 import i18next, { changeLanguage, use as addPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { formatNumber, setFormatLocale } from './format';
-import { FALLBACK_LANGUAGE, getDirection } from './locale';
+import { formatNumber, isolateText, setFormatLocale } from './format';
+import { FALLBACK_LANGUAGE } from './locale';
 import { TRANSLATION_LOADERS } from './translations';
-
-const FIRST_STRONG_ISOLATE = '\u2068';
-const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 /** Formats every placeholder, so that translations need no format specifiers. */
 const placeholderFormatter = {
   type: 'formatter',
   init() {},
-  format(value, _format, language) {
+  format(value) {
     if (typeof value === 'number') {
       return formatNumber(value);
     }
-    // Without isolation, a Latin food name reorders the right-to-left text around it.
-    if (typeof value === 'string' && getDirection(language) === 'rtl') {
-      return FIRST_STRONG_ISOLATE + value + POP_DIRECTIONAL_ISOLATE;
-    }
-    return value;
+    return typeof value === 'string' ? isolateText(value) : value;
   },
 };
 

@@ -1,7 +1,7 @@
-/** Controls for the simulated phone: its regional settings, clock and app state. */
+/** Controls for the simulated phone: its regional settings, text size, clock and app state. */
 import { act } from '@testing-library/react-native';
 import { getCalendars, getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 
 const appStateListeners = new Set();
 
@@ -17,8 +17,11 @@ export function configurePhone({
   firstWeekday = 2,
   uses24hourClock = true,
   timeZone = 'Europe/Berlin',
+  fontScale = 1,
 } = {}) {
   const [languageCode, regionCode] = languageTag.split('-');
+  const size = { width: 390, height: 844, scale: 3, fontScale };
+  Dimensions.set({ window: size, screen: size });
   getLocales.mockReturnValue([{ languageTag, languageCode, regionCode, decimalSeparator }]);
   getCalendars.mockReturnValue([{ firstWeekday, uses24hourClock, timeZone }]);
 }

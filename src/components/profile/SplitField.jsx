@@ -5,7 +5,7 @@ import { MEAL_ICONS } from '../../constants/appearance';
 import { MEALS } from '../../constants/nutrition';
 import { PERCENT_RANGE } from '../../constants/ranges';
 import { computeSplitExcess, previewMealTargets } from '../../domain/mealSplit';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsNarrow } from '../../hooks/useScreenSize';
 import { formatGrams, formatPercent, joinList } from '../../i18n/format';
 import { clampToRange } from '../../utils/range';
 import AppText from '../ui/AppText';
@@ -20,7 +20,7 @@ const STEP_POINTS = 5;
 /** Edits the form's `mealSplit`, and shows each meal's share of `goalG`. */
 export default function SplitField({ goalG }) {
   const { t } = useTranslation();
-  const isNarrow = useIsCompact(360);
+  const isNarrow = useIsNarrow();
   const {
     field: { value: mealSplit, onChange },
   } = useController({

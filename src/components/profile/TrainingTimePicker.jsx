@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { TRAINING_TIMES } from '../../constants/nutrition';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsNarrow } from '../../hooks/useScreenSize';
 import AppText from '../ui/AppText';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
@@ -16,7 +16,7 @@ const ICONS = {
 
 export default function TrainingTimePicker({ value, onChange }) {
   const { t } = useTranslation();
-  const isNarrow = useIsCompact(360);
+  const isNarrow = useIsNarrow();
 
   return (
     <View role="radiogroup" aria-label={t('profile.trainingQuestion')} style={styles.group}>

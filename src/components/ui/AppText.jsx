@@ -2,6 +2,9 @@ import { StyleSheet, Text } from 'react-native';
 import { TEXT_VARIANTS } from '../../constants/typography';
 import { useTheme } from '../../context/ThemeContext';
 
+// A space between a number and a word as short as a unit, which must not break the line.
+const UNIT_SPACE = /([\d٠-٩]) (?=\S{1,4}(\s|$))/g;
+
 /** `variant` is a key of TEXT_VARIANTS, and `color` a key of the palette. */
 export default function AppText({
   variant = 'body',
@@ -9,6 +12,7 @@ export default function AppText({
   color = 'text',
   isCentered = false,
   style,
+  children,
   ...textProps
 }) {
   const { colors, fonts, direction } = useTheme();
@@ -25,7 +29,9 @@ export default function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? children.replace(UNIT_SPACE, '$1\u00a0') : children}
+    </Text>
   );
 }
 

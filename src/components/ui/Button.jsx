@@ -69,7 +69,7 @@ const createStyles = (colors) =>
       paddingHorizontal: SPACING.md,
       paddingVertical: SPACING.sm,
       borderRadius: RADIUS.control,
-      borderColor: colors.border,
+      borderColor: colors.buttonBorder,
     },
     small: { minHeight: MIN_TOUCH_SIZE },
     loading: { opacity: 1 },

@@ -5,7 +5,7 @@ import Columns from './Columns';
 /** `buttons` holds the props of each Button. They share the width and the height of the row. */
 export default function ButtonRow({ buttons, ...sharedProps }) {
   return (
-    <Columns minWidth={340}>
+    <Columns stacksWhenNarrow>
       {buttons.map((buttonProps) => (
         <Button key={buttonProps.label} style={styles.button} {...sharedProps} {...buttonProps} />
       ))}

@@ -1,13 +1,14 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsCompact, useIsNarrow } from '../../hooks/useScreenSize';
 
-/** Lays children out in equal columns, or stacks them on a screen narrower than `minWidth`. */
-export default function Columns({ minWidth, children }) {
-  const isCompact = useIsCompact(minWidth);
+/** Lays children out in equal columns, or stacks them on a compact screen. */
+export default function Columns({ stacksWhenNarrow = false, children }) {
+  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
 
-  if (isCompact) {
+  if (stacksWhenNarrow ? isNarrow : isCompact) {
     return <View style={styles.stack}>{children}</View>;
   }
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsCompact } from '../../hooks/useScreenSize';
 import AppText from './AppText';
 import Card from './Card';
 import IconTile from './IconTile';

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsCompact } from '../../hooks/useScreenSize';
 import AppText from './AppText';
 import IconTile from './IconTile';
 import PressableScale from './PressableScale';
 
 /**
  * With `onPress` the row is a control. When the text is large, the icon gives up its room and
- * `detail` moves under the title; `accessory` stays at the end.
+ * `detail` moves under the title; `accessory` stays at the end. `isTruncated` is for users' text.
  */
 export default function ListRow({
   icon,
@@ -17,12 +17,13 @@ export default function ListRow({
   subtitle,
   detail,
   accessory,
+  isTruncated = false,
   style,
   ...containerProps
 }) {
   const isCompact = useIsCompact();
   const Container = containerProps.onPress ? PressableScale : View;
-  const lineCount = isCompact ? 4 : 2;
+  const lineCount = isTruncated && !isCompact ? 2 : undefined;
 
   return (
     <Container style={[styles.row, style]} {...containerProps}>

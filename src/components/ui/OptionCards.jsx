@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, SPACING } from '../../constants/layout';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsCompact } from '../../hooks/useScreenSize';
 import { joinList } from '../../i18n/format';
 import AppText from './AppText';
 import Card from './Card';

@@ -3,7 +3,7 @@ import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../constants/layout';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsNarrow } from '../../hooks/useScreenSize';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -12,7 +12,7 @@ import Row from './Row';
 export default function ScreenHeader({ title, isModal = false, onClose, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useIsCompact(360);
+  const isNarrow = useIsNarrow();
   const hasTwoActions = Children.toArray(children).length > 1;
 
   return (

@@ -25,26 +25,30 @@ export default function SwipeToDelete({ onDelete, renderRow }) {
 
   function renderAction() {
     return (
-      <View style={styles.action}>
+      <View dir={direction} style={styles.action}>
         <Icon name="trash" size={22} color="onAccent" />
       </View>
     );
   }
 
   return (
-    <ReanimatedSwipeable
-      ref={swipeableRef}
-      renderLeftActions={direction === 'rtl' ? renderAction : undefined}
-      renderRightActions={direction === 'ltr' ? renderAction : undefined}
-      leftThreshold={DELETE_THRESHOLD}
-      rightThreshold={DELETE_THRESHOLD}
-      childrenContainerStyle={styles.row}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableClose={() => setIsSwiping(false)}
-      onSwipeableOpen={handleOpen}
-    >
-      {renderRow(isSwiping)}
-    </ReanimatedSwipeable>
+    <View dir="ltr">
+      {' '}
+      <ReanimatedSwipeable
+        ref={swipeableRef}
+        renderLeftActions={direction === 'rtl' ? renderAction : undefined}
+        renderRightActions={direction === 'ltr' ? renderAction : undefined}
+        leftThreshold={DELETE_THRESHOLD}
+        rightThreshold={DELETE_THRESHOLD}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
+        onSwipeableOpen={handleOpen}
+      >
+        <View dir={direction} style={styles.row}>
+          {renderRow(isSwiping)}
+        </View>
+      </ReanimatedSwipeable>
+    </View>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SHADOWS } from '../../constants/colors';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { useThemedStyles } from '../../context/ThemeContext';
-import { hideToast } from '../../hooks/toast';
+import { hideToast, showToast } from '../../hooks/toast';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
@@ -13,9 +13,11 @@ export default function ToastCard({ title, detail, isError, onUndo }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
 
-  function handleUndo() {
+  async function handleUndo() {
     hideToast();
-    return onUndo();
+    if (!(await onUndo())) {
+      showToast({ title: t('errors.saveFailed'), detail, isError: true, onUndo });
+    }
   }
 
   // The toast's swipe would cancel a press on Undo after two points of movement.

@@ -7,9 +7,9 @@ import TabScrollScreen from '../../components/TabScrollScreen';
 import { useIsPremium, useToday } from '../../context/StoreContext';
 import { getMonthPeriod } from '../../domain/calendar';
 import { canViewMonth } from '../../domain/freeTierLimits';
-import { useDaySummaries } from '../../hooks/useHistory';
+import { useDaySummaries, useLatestEntryDate } from '../../hooks/useHistory';
 import { formatDate } from '../../i18n/format';
-import { getMonthStart, shiftMonths } from '../../utils/dates';
+import { getMonthEnd, getMonthStart, shiftMonths } from '../../utils/dates';
 import LockedHistory from './components/LockedHistory';
 import MonthGrid from './components/MonthGrid';
 import MonthPager from './components/MonthPager';
@@ -23,14 +23,18 @@ export default function CalendarScreen({ navigation }) {
   const [monthOffset, setMonthOffset] = useState(0);
   const monthStart = shiftMonths(getMonthStart(today), monthOffset);
   const isVisible = canViewMonth({ isPremium, monthStart, today });
+  const subscribed = useIsFocused();
+  // After travel across time zones, the latest entry can lie in next month.
+  const latestEntryDate = useLatestEntryDate({ subscribed });
+  const hasNext = monthOffset < 0 || latestEntryDate > getMonthEnd(monthStart);
   const days = useDaySummaries(getMonthPeriod(monthStart), {
     enabled: isVisible,
-    subscribed: useIsFocused(),
+    subscribed,
     placeholderData: keepPreviousData,
   });
 
   function handleShift(monthCount) {
-    if (monthOffset + monthCount <= 0) {
+    if (monthCount < 0 || hasNext) {
       setMonthOffset(monthOffset + monthCount);
       AccessibilityInfo.announceForAccessibility(
         formatDate(shiftMonths(monthStart, monthCount), 'monthYear'),
@@ -46,12 +50,7 @@ export default function CalendarScreen({ navigation }) {
 
   return (
     <TabScrollScreen title={t('tabs.calendar')}>
-      <MonthPager
-        monthStart={monthStart}
-        hasNext={monthOffset < 0}
-        swipe={swipe}
-        onShift={handleShift}
-      >
+      <MonthPager monthStart={monthStart} hasNext={hasNext} swipe={swipe} onShift={handleShift}>
         {isVisible ? (
           days && <MonthGrid days={days} onSelectDate={handleSelectDate} />
         ) : (

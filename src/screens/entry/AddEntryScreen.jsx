@@ -33,15 +33,22 @@ export default function AddEntryScreen({ navigation, route }) {
   const getScanRoute = useScanRoute();
   const getDestination = () => parseEntryForm(form.getValues()).destination;
 
+  async function handleAdd(values) {
+    const { portion, destination } = parseEntryForm(values);
+    if (await logPortions([portion], destination)) {
+      guard.closeScreen();
+    }
+  }
+
   async function handleLogPortions(portions) {
     if (await logPortions(portions, getDestination())) {
-      guard.closeScreen();
+      navigation.goBack();
     }
   }
 
   async function handleLogPreset(preset) {
     if (await logPreset(preset, getDestination())) {
-      guard.closeScreen();
+      navigation.goBack();
     }
   }
 
@@ -54,10 +61,6 @@ export default function AddEntryScreen({ navigation, route }) {
     navigation.replace(name, params);
   }
 
-  const handleAdd = form.handleSubmit((values) =>
-    handleLogPortions([parseEntryForm(values).portion]),
-  );
-
   return (
     <FormProvider {...form}>
       <ScrollScreen
@@ -67,7 +70,7 @@ export default function AddEntryScreen({ navigation, route }) {
             <IconButton icon="barcode-outline" label={t('scan.title')} onPress={handleScan} />
           </ScreenHeader>
         }
-        footer={<AddButton onPress={handleAdd} />}
+        footer={<AddButton onPress={form.handleSubmit(handleAdd)} />}
       >
         <ProteinField />
         {presets.length > 0 && <PresetChips presets={presets} onSelect={handleLogPreset} />}

@@ -21,7 +21,7 @@ export default function MonthSummary({ days }) {
           },
         ]}
       />
-      <Columns minWidth={350}>
+      <Columns stacksWhenNarrow>
         <StatCard
           icon="checkmark-circle"
           tone="success"

@@ -28,8 +28,8 @@ export default function CompareColumn({ food, isDenser, hasBadgeRow }) {
       style={styles.card}
     >
       {hasBadgeRow && (
-        <View style={styles.badgeRow}>
-          {isDenser && <Badge tone="success" icon="trophy" label={t('compare.denser')} />}
+        <View aria-hidden={!isDenser} style={[styles.badgeRow, !isDenser && styles.invisible]}>
+          <Badge tone="success" icon="trophy" label={t('compare.denser')} />
         </View>
       )}
       <View style={styles.name}>
@@ -62,7 +62,8 @@ export default function CompareColumn({ food, isDenser, hasBadgeRow }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.md },
-  badgeRow: { minHeight: 24, alignItems: 'flex-start' },
+  badgeRow: { alignItems: 'flex-start' },
+  invisible: { opacity: 0 },
   // The name takes the spare height, which lines the figures of both columns up.
   name: { flexGrow: 1 },
 });

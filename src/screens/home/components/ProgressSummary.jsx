@@ -9,14 +9,14 @@ import { RADIUS, SPACING } from '../../../constants/layout';
 import { useToday } from '../../../context/StoreContext';
 import { useThemedStyles } from '../../../context/ThemeContext';
 import { useStreak } from '../../../hooks/useHistory';
-import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useIsCompact, useIsNarrow } from '../../../hooks/useScreenSize';
 import { formatNumber, formatPercent, joinList } from '../../../i18n/format';
 import { describeDayProgress } from '../../../i18n/progress';
 
 export default function ProgressSummary({ progress }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const isCompact = useIsCompact(310);
+  const isCompact = useIsCompact();
   const streak = useStreak(useToday()) ?? 0;
   const { totalG, goalG, percent, remainingG } = progress;
   const summary = joinList(
@@ -60,7 +60,7 @@ export default function ProgressSummary({ progress }) {
 
 function Headline({ progress: { remainingG, surplusG } }) {
   const { t } = useTranslation();
-  const isNarrow = useIsCompact(360);
+  const isNarrow = useIsNarrow();
 
   if (remainingG === 0) {
     return (

@@ -19,6 +19,7 @@ export default function PresetEditList({ presets }) {
       {presets.map((preset, index) => (
         <Row key={preset.id} gap="xs" style={styles.row}>
           <ListRow
+            isTruncated
             icon="create"
             title={preset.name}
             subtitle={joinDetails(formatGrams(preset.proteinG), t(`meals.${preset.defaultMeal}`))}

@@ -6,8 +6,8 @@ import Card from '../../../components/ui/Card';
 import Quantity from '../../../components/ui/Quantity';
 import Row from '../../../components/ui/Row';
 import { SPACING } from '../../../constants/layout';
-import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useLogPreset } from '../../../hooks/usePresets';
+import { useIsCompact } from '../../../hooks/useScreenSize';
 import { formatNumber } from '../../../i18n/format';
 
 export default function PresetGrid({ presets }) {

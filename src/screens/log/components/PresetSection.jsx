@@ -22,6 +22,9 @@ export default function PresetSection() {
     return null;
   }
   const hasPresets = presets.length > 0;
+  if (isEditing && !hasPresets) {
+    setIsEditing(false);
+  }
   const usage =
     !isPremium && t('common.partOfTotal', { part: presets.length, total: FREE_PRESET_COUNT });
   const PresetList = isEditing ? PresetEditList : PresetGrid;

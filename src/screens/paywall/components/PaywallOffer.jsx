@@ -7,7 +7,7 @@ import ScrollScreen from '../../../components/ui/ScrollScreen';
 import SkeletonRows from '../../../components/ui/SkeletonRows';
 import TextButton from '../../../components/ui/TextButton';
 import { useProducts, useStoreActions } from '../../../hooks/useBilling';
-import { useIsCompact } from '../../../hooks/useIsCompact';
+import { useIsCompact } from '../../../hooks/useScreenSize';
 import PaywallBackdrop from './PaywallBackdrop';
 import PaywallPitch from './PaywallPitch';
 import PlanPicker from './PlanPicker';
@@ -71,19 +71,20 @@ export default function PaywallOffer({ firstBenefit, ownedProductId }) {
       }
       footer={footer}
     >
-      <PaywallPitch firstBenefit={firstBenefit} />
-      {isLoading && <SkeletonRows rowCount={2} />}
-      {isUnavailable && (
-        <InfoCard
-          icon="storefront"
-          tone="warning"
-          title={t('paywall.unavailableTitle')}
-          message={t('paywall.unavailableMessage')}
-        />
-      )}
-      {product && (
-        <PlanPicker products={products} selectedId={product.id} onChange={setSelectedId} />
-      )}
+      <PaywallPitch firstBenefit={firstBenefit}>
+        {isLoading && <SkeletonRows rowCount={2} />}
+        {isUnavailable && (
+          <InfoCard
+            icon="storefront"
+            tone="warning"
+            title={t('paywall.unavailableTitle')}
+            message={t('paywall.unavailableMessage')}
+          />
+        )}
+        {product && (
+          <PlanPicker products={products} selectedId={product.id} onChange={setSelectedId} />
+        )}
+      </PaywallPitch>
       {isCompact && terms}
     </ScrollScreen>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/ui/AppText';
 import IconTile from '../../../components/ui/IconTile';
 import Row from '../../../components/ui/Row';
@@ -13,14 +13,19 @@ const BENEFIT_ICONS = {
   trends: 'stats-chart',
 };
 
-export default function PaywallPitch({ firstBenefit = 'ads' }) {
+const MIN_TALL_HEIGHT = 760;
+
+/** `children` are the plans. On a short screen they precede the benefits, to keep prices in view. */
+export default function PaywallPitch({ firstBenefit = 'ads', children }) {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_TALL_HEIGHT;
   const benefits = [...new Set([firstBenefit, ...Object.keys(BENEFIT_ICONS)])];
 
   return (
     <>
       <View style={styles.heading}>
-        <IconTile icon="diamond" tone="premium" size="large" />
+        {isTall && <IconTile icon="diamond" tone="premium" size="large" />}
         <AppText role="heading" variant="title" isCentered>
           {t('premium.fullName')}
         </AppText>
@@ -28,6 +33,7 @@ export default function PaywallPitch({ firstBenefit = 'ads' }) {
           {t('paywall.subtitle')}
         </AppText>
       </View>
+      {!isTall && children}
       <View role="list" style={styles.benefits}>
         {benefits.map((benefit) => (
           <Row key={benefit} accessible role="listitem" gap="md">
@@ -36,6 +42,7 @@ export default function PaywallPitch({ firstBenefit = 'ads' }) {
           </Row>
         ))}
       </View>
+      {isTall && children}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { SPACING } from '../../../constants/layout';
 const OUTCOME_COLORS = {
   pending: 'warning',
   failed: 'danger',
+  restored: 'success',
   nothingToRestore: 'warning',
   restoreFailed: 'danger',
 };

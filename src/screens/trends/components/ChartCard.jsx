@@ -30,13 +30,11 @@ export default function ChartCard({ bars, interval, averageG }) {
     <Card>
       <Row isSpread>
         <AppText variant="secondary" weight="medium" color="textSecondary">
-          {selectedBar ? describeSelection() : t('trends.average')}
+          {selectedBar && interval === 'day' ? t('entry.proteinLabel') : t('trends.average')}
         </AppText>
-        {!selectedBar && (
-          <AppText variant="secondary" color="textSecondary">
-            {period}
-          </AppText>
-        )}
+        <AppText variant="secondary" color="textSecondary">
+          {selectedBar ? describeSelection() : period}
+        </AppText>
       </Row>
       <Quantity value={formatNumber(selectedBar?.totalG ?? averageG)} unit={t('units.g')} />
       <TrendChart

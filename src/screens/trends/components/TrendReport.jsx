@@ -48,7 +48,7 @@ function TrendReport({ range, days, streak }) {
         interval={interval}
         averageG={averageG}
       />
-      <Columns minWidth={350}>
+      <Columns stacksWhenNarrow>
         <StatCard
           icon="flame"
           tone="warning"
