@@ -16,7 +16,10 @@ module.exports = defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: ['--disable-gpu'],
+    },
   },
   projects: [
     { name: 'tests', testMatch: '*.spec.js' },

@@ -28,7 +28,7 @@ module.exports = {
   },
   'home-swipe': {
     parameters: MONTH,
-    open: (app) => dragHorizontally(app.page, app.getControl('Yogurt'), -90),
+    open: (app) => dragHorizontally(app.page, app.getControl('Yogurt'), app.isRtl ? 90 : -90),
   },
   'home-combo': { parameters: MONTH, open: (app) => pressContaining(app, 'Tuna') },
   'home-write-failure': {

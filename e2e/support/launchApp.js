@@ -1,5 +1,6 @@
 const { expect } = require('@playwright/test');
 const { createInstance } = require('i18next');
+const LANGUAGES = require('../../src/constants/languages.json');
 
 const LAUNCH_TIME = '2027-01-21T18:42:00+01:00';
 
@@ -22,15 +23,18 @@ async function launchApp(page, { language = 'en', time = LAUNCH_TIME, ...paramet
   await page.clock.setSystemTime(time);
   await page.goto(`/?${new URLSearchParams(parameters)}`);
 
-  /** A label can continue with details after the list separator. */
+  /** A label can continue with details after the list separator, each in a bidi isolate. */
   function getControl(label, role = 'button') {
-    const name = new RegExp(`^${escapePattern(label)}($|${t('common.listSeparator')})`);
+    const name = new RegExp(
+      `^\u2068?${escapePattern(label)}\u2069?($|${t('common.listSeparator')})`,
+    );
     return page.getByRole(role, { name }).last();
   }
 
   return {
     page,
     t,
+    isRtl: LANGUAGES[language].isRtl,
     consoleProblems,
     getControl,
     pressControl: (key, role) => getControl(t(key), role).click(),

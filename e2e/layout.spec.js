@@ -1,0 +1,23 @@
+const { expect, test } = require('@playwright/test');
+const LANGUAGES = require('../src/constants/languages.json');
+const { openScreenState, SCREEN_STATES } = require('./states');
+const { listOverflowingTexts } = require('./support/overflow');
+
+const CONFIGURATIONS = [
+  ...Object.keys(LANGUAGES).map((language) => ({ language, textScale: 1 })),
+  { language: 'en', textScale: 2 },
+];
+
+for (const { language, textScale } of CONFIGURATIONS) {
+  test.describe(`${language} at 320 × 568 and ${textScale * 100}% text`, () => {
+    test.use({ locale: LANGUAGES[language].languageTag, viewport: { width: 320, height: 568 } });
+
+    for (const state of SCREEN_STATES.filter(({ isMain }) => isMain)) {
+      test(`${state.name} has no horizontal overflow`, async ({ page }) => {
+        await openScreenState(page, state, { language, textScale });
+
+        expect(await page.evaluate(listOverflowingTexts)).toEqual([]);
+      });
+    }
+  });
+}
