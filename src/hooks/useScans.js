@@ -31,5 +31,8 @@ export function useScanRoute() {
 export function useOpenScan() {
   const navigation = useNavigation();
   const getScanRoute = useScanRoute();
-  return (params) => navigation.navigate(getScanRoute(params));
+  return (params) => {
+    const route = getScanRoute(params);
+    navigation.navigate(route.name, route.params);
+  };
 }

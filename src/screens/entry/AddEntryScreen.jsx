@@ -58,7 +58,11 @@ export default function AddEntryScreen({ navigation, route }) {
 
   function handleScan() {
     const { name, params } = getScanRoute({ destination: getDestination() });
-    navigation.replace(name, params);
+    if (name === 'Paywall') {
+      navigation.navigate(name, params);
+    } else {
+      navigation.replace(name, params);
+    }
   }
 
   return (

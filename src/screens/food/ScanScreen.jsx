@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
@@ -7,16 +7,17 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useServices } from '../../context/ServicesContext';
 import { ThemeProvider } from '../../context/ThemeContext';
 import { useIsForeground } from '../../hooks/useAppState';
+import { useScanRoute } from '../../hooks/useScans';
 import BarcodeEntryPanel from './components/BarcodeEntryPanel';
 import CameraNotice from './components/CameraNotice';
 import LookupPanel from './components/LookupPanel';
 import Viewfinder from './components/Viewfinder';
 import { useFoodNavigation } from './useFoodNavigation';
 
-export default function ScanScreen() {
+export default function ScanScreen({ navigation }) {
   const { t } = useTranslation();
   const { Scanner } = useServices();
-  const { switchToSearch } = useFoodNavigation();
+  const { flowParams, switchToSearch } = useFoodNavigation();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const [camera, setCamera] = useState({ state: 'ready', hasTorch: false });
@@ -29,6 +30,16 @@ export default function ScanScreen() {
     { label: t('scan.typeCode'), icon: 'keypad-outline', onPress: () => setIsTyping(true) },
     { label: t('search.title'), icon: 'search', onPress: switchToSearch },
   ];
+  const scanRoute = useScanRoute()(flowParams);
+  // The lookup that uses the last scan still opens its food.
+  const isLocked = scanRoute.name === 'Paywall' && barcode === null;
+  const openPaywall = useEffectEvent(() => navigation.replace(scanRoute.name, scanRoute.params));
+
+  useEffect(() => {
+    if (isLocked) {
+      openPaywall();
+    }
+  }, [isLocked]);
 
   function handleBarcodeScanned(code) {
     // The camera reports a barcode on every frame; the first one holds until the user scans again.

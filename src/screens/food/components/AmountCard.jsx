@@ -22,6 +22,8 @@ export default function AmountCard({ food, validateAmount }) {
   const [mode, amount] = useWatch({ name: ['mode', 'amount'] });
   // Each press on a mode mounts a new input, which in grams takes the focus with its value selected.
   const [modePressCount, setModePressCount] = useState(0);
+  // Servings are rounded, so switching back restores the grams from before the switch.
+  const [previousAmountG, setPreviousAmountG] = useState(null);
   const value = parseDecimal(amount) ?? 0;
   const stepSize = STEP_SIZES[mode];
 
@@ -31,7 +33,12 @@ export default function AmountCard({ food, validateAmount }) {
   }
 
   function handleModeChange(newMode) {
-    const amountG = parseFoodAmount(food, amount, mode) ?? getDefaultAmount(food);
+    const isUnchanged =
+      previousAmountG !== null && convertFoodAmount(food, previousAmountG, mode) === value;
+    const amountG = isUnchanged
+      ? previousAmountG
+      : (parseFoodAmount(food, amount, mode) ?? getDefaultAmount(food));
+    setPreviousAmountG(amountG);
     setValue('mode', newMode);
     setAmount(convertFoodAmount(food, amountG, newMode));
     setModePressCount(modePressCount + 1);

@@ -9,8 +9,14 @@ import { useFoodNavigation } from '../useFoodNavigation';
 export default function ConnectionProblem({ status, onRetry, style, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { destination, comparedFood } = useFoodNavigation().flowParams;
+  const { flowParams, finishLogging } = useFoodNavigation();
+  const { destination, comparedFood } = flowParams;
   useAnnouncement(t('connection.title'));
+
+  function handleLogManually() {
+    finishLogging();
+    navigation.navigate('AddEntry', destination);
+  }
 
   return (
     <EmptyState
@@ -20,12 +26,7 @@ export default function ConnectionProblem({ status, onRetry, style, children }) 
       message={t(`connection.${status}`)}
       style={style}
     >
-      {!comparedFood && (
-        <Button
-          label={t('connection.logManually')}
-          onPress={() => navigation.replace('AddEntry', destination)}
-        />
-      )}
+      {!comparedFood && <Button label={t('connection.logManually')} onPress={handleLogManually} />}
       <Button variant="secondary" label={t('common.retry')} onPress={onRetry} />
       {children}
     </EmptyState>
