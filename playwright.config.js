@@ -23,6 +23,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'tests', testMatch: '*.spec.js' },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: 'screens.js', workers: 1 },
     { name: 'screenshots', testMatch: 'screenshots.js' },
   ],
   webServer: { command: `sirv dev/dist --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },

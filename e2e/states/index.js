@@ -1,4 +1,5 @@
 const { launchApp } = require('../support/launchApp');
+const { waitForStableDocument } = require('../support/stableDocument');
 
 /**
  * Every screen state, by name: its launch `parameters` and how to `open` it. `isMain` marks those
@@ -13,28 +14,11 @@ const SCREEN_STATES = Object.entries({
   ...require('./settings'),
 }).map(([name, state]) => ({ name, ...state }));
 
-const QUIET_PERIOD_MS = 300;
-
 async function openScreenState(page, state, launchOptions) {
   const app = await launchApp(page, { ...state.parameters, ...launchOptions });
   await state.open(app);
   await waitForStableDocument(page);
   return app;
-}
-
-/** Resolves once reads and animations have stopped changing the document. */
-function waitForStableDocument(page) {
-  return page.evaluate(
-    (quietPeriodMs) =>
-      new Promise((resolve) => {
-        let timer = setTimeout(resolve, quietPeriodMs);
-        new MutationObserver(() => {
-          clearTimeout(timer);
-          timer = setTimeout(resolve, quietPeriodMs);
-        }).observe(document.body, { attributes: true, childList: true, subtree: true });
-      }),
-    QUIET_PERIOD_MS,
-  );
 }
 
 module.exports = { openScreenState, SCREEN_STATES };

@@ -3,6 +3,8 @@ import { fromTenths, toTenths } from '../utils/rounding';
 const MAX_COMBO_COUNT = 3;
 const MAX_ITEM_COUNT = 3;
 const MAX_EXCESS_TENTHS = toTenths(10);
+/** A combo scores this per item, plus its excess. Lower is better, and an item outweighs any excess. */
+const ITEM_SCORE = MAX_EXCESS_TENTHS + 1;
 
 /**
  * Returns up to three `{ items, totalG }` that close `gapG` with at most 10 g to spare: fewest
@@ -16,33 +18,43 @@ export function findGapCombos(candidates, gapG) {
   const items = candidates.map(({ proteinG }, index) => ({ index, tenths: toTenths(proteinG) }));
   const lastItemsByRemainder = indexByRemainder(items);
   const ranking = [];
+  let scoreToBeat = Infinity;
 
-  function completeBase(base, baseTenths) {
-    const remainder = gapTenths - baseTenths;
-    if (remainder <= 0 || remainder >= lastItemsByRemainder.length) {
-      return;
-    }
-    for (const lastItem of lastItemsByRemainder[remainder]) {
+  function canRank(itemCount, excess) {
+    return excess <= MAX_EXCESS_TENTHS && itemCount * ITEM_SCORE + excess < scoreToBeat;
+  }
+
+  function completeBase(base, remainder) {
+    for (const lastItem of lastItemsByRemainder.get(remainder) ?? []) {
+      const combo = [...base, lastItem];
       const excess = lastItem.tenths - remainder;
-      const score = computeScore(base.length + 1, excess);
-      if (excess > MAX_EXCESS_TENTHS || score >= ranking[MAX_COMBO_COUNT - 1]?.score) {
-        return;
-      }
       // Index order counts each combo once. An item no larger than the excess is not needed.
-      if (base.every((item) => item.index <= lastItem.index && item.tenths > excess)) {
-        ranking.push({ items: [...base, lastItem], excess, score });
+      const isValid = base.every((item) => item.index <= lastItem.index && item.tenths > excess);
+      if (isValid && canRank(combo.length, excess)) {
+        ranking.push({ items: combo, excess, score: combo.length * ITEM_SCORE + excess });
         ranking.sort((first, second) => first.score - second.score).splice(MAX_COMBO_COUNT);
+        scoreToBeat = ranking[MAX_COMBO_COUNT - 1]?.score ?? Infinity;
       }
     }
   }
 
-  completeBase([], 0);
-  items.forEach((item) => completeBase([item], item.tenths));
-  items.forEach((first) => {
+  completeBase([], gapTenths);
+  items.forEach((item) => completeBase([item], gapTenths - item.tenths));
+  for (const first of items) {
     for (const second of items.slice(first.index)) {
-      completeBase([first, second], first.tenths + second.tenths);
+      const remainder = gapTenths - first.tenths - second.tenths;
+      const lastItems = lastItemsByRemainder.get(remainder);
+      const leastExcess = lastItems ? lastItems[0].tenths - remainder : Infinity;
+      // Most pairs end here, before anything is allocated for them.
+      if (
+        leastExcess < first.tenths &&
+        leastExcess < second.tenths &&
+        canRank(MAX_ITEM_COUNT, leastExcess)
+      ) {
+        completeBase([first, second], remainder);
+      }
     }
-  });
+  }
 
   return ranking.map((combo) => ({
     items: combo.items.map((item) => candidates[item.index]),
@@ -63,19 +75,14 @@ export function countComboItems(items) {
   }));
 }
 
-/** Lower is better: an extra item outweighs any allowed excess. */
-function computeScore(itemCount, excess) {
-  return itemCount * (MAX_EXCESS_TENTHS + 1) + excess;
-}
-
-/** Returns an array that holds, at each remainder in tenths, the smallest items that cover it. */
+/** Maps each positive remainder, in tenths, to the smallest items that cover it. */
 function indexByRemainder(items) {
   const sortedItems = [...items].sort((first, second) => first.tenths - second.tenths);
-  const itemsByRemainder = [];
+  const itemsByRemainder = new Map();
   sortedItems.forEach((item, index) => {
     const smallestItems = sortedItems.slice(index, index + MAX_COMBO_COUNT);
-    while (itemsByRemainder.length <= item.tenths) {
-      itemsByRemainder.push(smallestItems);
+    while (itemsByRemainder.size < item.tenths) {
+      itemsByRemainder.set(itemsByRemainder.size + 1, smallestItems);
     }
   });
   return itemsByRemainder;

@@ -22,7 +22,12 @@ export default function AppTextInput({
       maxFontSizeMultiplier={maxScale}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primaryBar}
-      style={[styles.input, fonts[weight], { fontSize, textAlign, color: colors[color] }, style]}
+      style={[
+        styles.input,
+        fonts[weight],
+        { fontSize, textAlign, writingDirection: direction, color: colors[color] },
+        style,
+      ]}
       {...inputProps}
     />
   );

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS } from '../../constants/colors';
-import { SPACING } from '../../constants/layout';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout';
 import AppText from './AppText';
 import Card from './Card';
 import IconButton from './IconButton';
@@ -13,12 +13,14 @@ import Row from './Row';
 export default function BottomPanel({ title, onClose, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // A panel without a close button leaves the screen's own uncovered.
+  const top = insets.top + (onClose ? 0 : MIN_TOUCH_SIZE);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       automaticOffset
-      style={[styles.overlay, { top: insets.top, bottom: insets.bottom }]}
+      style={[styles.overlay, { top, bottom: insets.bottom }]}
     >
       <Card style={styles.panel}>
         {title && (

@@ -19,5 +19,5 @@ export default function SectionHeader({ title, action }) {
 const styles = StyleSheet.create({
   header: { marginTop: SPACING.xs, paddingHorizontal: SPACING.xs },
   // The button's touch target reaches into the gaps above and below.
-  withAction: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+  withAction: { marginTop: -SPACING.sm, marginBottom: -10 },
 });

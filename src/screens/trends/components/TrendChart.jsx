@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { SCREEN_MARGIN, SPACING } from '../../../constants/layout';
 import { useTheme } from '../../../context/ThemeContext';
-import { formatDate, formatNumber, formatWeekday } from '../../../i18n/format';
+import { formatDate, formatNumber, formatWeekday, isolateText } from '../../../i18n/format';
 import { DAYS_PER_WEEK } from '../../../utils/dates';
 import TrendBar from './TrendBar';
 
@@ -22,7 +22,9 @@ export default function TrendChart({ bars, interval, selectedDate, label, onSele
     if (interval === 'month') {
       return formatDate(date, 'month');
     }
-    return bars.length === DAYS_PER_WEEK ? formatWeekday(date) : formatDate(date, 'monthDay');
+    return bars.length === DAYS_PER_WEEK
+      ? formatWeekday(date)
+      : isolateText(formatDate(date, 'monthDay'));
   }
 
   function renderBar({ bar: column }) {
