@@ -13,42 +13,35 @@ import { useSavedFoods } from './useFoods';
 const DEBOUNCE_MS = 400;
 const SUGGESTION_COUNT = 20;
 
-/**
- * Returns `{ localFoods, onlineFoods, onlineStatus, retryOnlineSearch }`, with `localFoods`
- * undefined while saved foods load. An empty `query` lists the latest saved foods, then staples.
- */
+/** An empty `query` lists the latest saved foods, then staples. */
 export function useFoodSearch(query) {
-  const localFoods = useLocalFoods();
-  const { onlineFoods, ...onlineSearch } = useOnlineSearch(query);
-  const localMatches = useMemo(
+  const { foods, savedFoodsByKey, index } = useLocalIndex();
+  const { products, ...onlineSearch } = useOnlineSearch(query);
+  const localFoods = useMemo(
+    () => (query === '' ? foods.slice(0, SUGGESTION_COUNT) : searchIndex(index, query)),
+    [foods, index, query],
+  );
+  // A saved copy, which the user may have corrected, replaces the online product.
+  const onlineFoods = useMemo(
     () =>
-      query === ''
-        ? localFoods?.foods.slice(0, SUGGESTION_COUNT)
-        : localFoods && searchIndex(localFoods.index, query),
-    [localFoods, query],
+      (products ?? [])
+        .map((product) => savedFoodsByKey.get(getFoodKey(product)) ?? product)
+        .filter((food) => !localFoods.includes(food)),
+    [products, savedFoodsByKey, localFoods],
   );
 
-  return {
-    ...onlineSearch,
-    localFoods: localMatches,
-    // A saved copy, which the user may have corrected, replaces the online product.
-    onlineFoods: onlineFoods
-      .map((food) => localFoods?.savedFoodsByKey.get(getFoodKey(food)) ?? food)
-      .filter((food) => !localMatches?.includes(food)),
-  };
+  return { localFoods, onlineFoods, ...onlineSearch };
 }
 
-function useLocalFoods() {
+function useLocalIndex() {
   const savedFoods = useSavedFoods();
   const [staples] = useState(() => listStapleFoods().map(localizeFood));
 
   return useMemo(() => {
-    if (!savedFoods) {
-      return undefined;
-    }
-    const savedFoodsByKey = new Map(savedFoods.map((food) => [getFoodKey(food), food]));
+    const savedFoodsByKey = new Map(savedFoods?.map((food) => [getFoodKey(food), food]));
     const unsavedStaples = staples.filter((food) => !savedFoodsByKey.has(getFoodKey(food)));
-    const foods = [...savedFoods, ...unsavedStaples];
+    // Staples wait for the saved foods, which are listed above them.
+    const foods = savedFoods ? [...savedFoods, ...unsavedStaples] : [];
     return { foods, savedFoodsByKey, index: buildSearchIndex(foods) };
   }, [savedFoods, staples]);
 }
@@ -66,7 +59,7 @@ function useOnlineSearch(query) {
   });
 
   return {
-    onlineFoods: result.data ?? [],
+    products: result.data,
     onlineStatus: isSearchable ? getRequestStatus(result) : 'idle',
     retryOnlineSearch: result.refetch,
   };

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import TabScrollScreen from '../../components/TabScrollScreen';
@@ -27,11 +27,13 @@ export default function CalendarScreen({ navigation }) {
   // After travel across time zones, the latest entry can lie in next month.
   const latestEntryDate = useLatestEntryDate({ subscribed });
   const hasNext = monthOffset < 0 || latestEntryDate > getMonthEnd(monthStart);
-  const days = useDaySummaries(getMonthPeriod(monthStart), {
+  const loadedDays = useDaySummaries(getMonthPeriod(monthStart), {
     enabled: isVisible,
     subscribed,
     placeholderData: keepPreviousData,
   });
+  // Deferred, so that rendering the grid is split across frames.
+  const days = useDeferredValue(loadedDays);
 
   function handleShift(monthCount) {
     if (monthCount < 0 || hasNext) {
@@ -57,7 +59,7 @@ export default function CalendarScreen({ navigation }) {
           <LockedHistory title={t('calendar.lockedMonthTitle')} />
         )}
       </MonthPager>
-      {isVisible && days && <MonthSummary days={days.filter(({ date }) => date <= today)} />}
+      {isVisible && days && <MonthSummary days={days} />}
     </TabScrollScreen>
   );
 }

@@ -1,14 +1,19 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Columns from '../../../components/ui/Columns';
 import Legend from '../../../components/ui/Legend';
 import ProgressRing from '../../../components/ui/ProgressRing';
 import StatCard from '../../../components/ui/StatCard';
+import { useToday } from '../../../context/StoreContext';
 import { computeStatistics } from '../../../domain/trends';
 import { formatGrams, formatNumber, MISSING_VALUE } from '../../../i18n/format';
 
-export default function MonthSummary({ days }) {
+function MonthSummary({ days }) {
   const { t } = useTranslation();
-  const { reachedDayCount, loggedDayCount, averageG } = computeStatistics(days);
+  const today = useToday();
+  const { reachedDayCount, loggedDayCount, averageG } = computeStatistics(
+    days.filter(({ date }) => date <= today),
+  );
 
   return (
     <>
@@ -42,3 +47,5 @@ export default function MonthSummary({ days }) {
     </>
   );
 }
+
+export default memo(MonthSummary);

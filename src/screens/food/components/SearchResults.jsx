@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import FoodRow from '../../../components/FoodRow';
@@ -22,33 +22,19 @@ function SearchResults({ query }) {
     [navigation, flowParams],
   );
 
-  if (!localFoods) {
-    return null;
-  }
   const localTitle = query === '' ? t('search.suggestions') : t('search.onPhone');
-  const rows = [
-    ...buildSectionRows(localTitle, localFoods),
-    ...buildSectionRows(t('search.online'), onlineFoods),
-  ];
-
-  function renderRow({ item: { title, food, isFirst, isLast } }) {
-    if (!food) {
-      return (
-        <View style={styles.sectionHeader}>
-          <SectionHeader title={title} />
-        </View>
-      );
-    }
-    return (
-      <ListCell isFirst={isFirst} isLast={isLast}>
-        <FoodRow
-          food={food}
-          onOpen={openFood}
-          onAdd={flowParams.comparedFood ? undefined : handleAdd}
-        />
-      </ListCell>
-    );
-  }
+  const rows = useMemo(
+    () => [
+      ...buildSectionRows(localTitle, localFoods),
+      ...buildSectionRows(t('search.online'), onlineFoods),
+    ],
+    [localTitle, localFoods, onlineFoods, t],
+  );
+  const onAdd = flowParams.comparedFood ? undefined : handleAdd;
+  const renderRow = useCallback(
+    ({ item }) => <ResultRow {...item} onOpen={openFood} onAdd={onAdd} />,
+    [openFood, onAdd],
+  );
 
   return (
     <VirtualList
@@ -72,6 +58,21 @@ function SearchResults({ query }) {
 }
 
 export default memo(SearchResults);
+
+function ResultRow({ title, food, isFirst, isLast, onOpen, onAdd }) {
+  if (!food) {
+    return (
+      <View style={styles.sectionHeader}>
+        <SectionHeader title={title} />
+      </View>
+    );
+  }
+  return (
+    <ListCell isFirst={isFirst} isLast={isLast}>
+      <FoodRow food={food} onOpen={onOpen} onAdd={onAdd} />
+    </ListCell>
+  );
+}
 
 function buildSectionRows(title, foods) {
   if (foods.length === 0) {
