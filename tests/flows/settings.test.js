@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking, Platform, useColorScheme } from 'react-native';
 import { fillField, pressButton, pressLink, pressRadio } from '../support/actions';
 import { buildEntry, buildProfile, YESTERDAY } from '../support/builders';
+import { normalizeSpaces } from '../support/locale';
 import { renderApp } from '../support/renderApp';
 
 const CUSTOM_PROFILE = buildProfile({ dailyGoalG: 160, goalIsCustom: true });
@@ -152,7 +153,9 @@ describe('meal split', () => {
     await pressRadio(/^3 meals, /);
     await pressRadio('Evening');
 
-    const percentages = screen.getAllByText(/^\d+%$/).map((text) => text.props.children);
+    const percentages = screen
+      .getAllByText(/^\d+%$/)
+      .map((text) => normalizeSpaces(text.props.children));
 
     expect(percentages).toEqual(['30%', '30%', '0%', '40%']);
   });

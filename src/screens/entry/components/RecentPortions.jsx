@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useIsPremium, useToday } from '../../../context/StoreContext';
 import { canViewMeals } from '../../../domain/freeTierLimits';
 import { useDay } from '../../../hooks/useHistory';
-import { useRecentPortions } from '../../../hooks/usePortions';
+import { useRecentPortions } from '../../../hooks/useRecentPortions';
 import { shiftDays } from '../../../utils/dates';
 import { useSelectedMeal } from '../useSelectedMeal';
 import RecentList from './RecentList';

@@ -10,7 +10,7 @@ import HomeHeader from './HomeHeader';
 import HomePresets from './HomePresets';
 import ProgressCard from './ProgressCard';
 
-function DayOverview({ day }) {
+function DayOverview({ day, week, streak, gapCandidates }) {
   const { t } = useTranslation();
   const { entries, progress } = day;
 
@@ -20,10 +20,10 @@ function DayOverview({ day }) {
       header={
         <>
           <HomeHeader />
-          <ProgressCard progress={progress} />
+          <ProgressCard progress={progress} week={week} streak={streak} />
           <HomePresets />
           <MealsCard day={day} />
-          {progress.remainingG > 0 && <GapCard progress={progress} />}
+          {progress.remainingG > 0 && <GapCard progress={progress} candidates={gapCandidates} />}
           <SectionHeader title={t('home.entries')} />
           {entries.length === 0 && (
             <InfoCard

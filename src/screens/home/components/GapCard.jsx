@@ -9,17 +9,15 @@ import Divider from '../../../components/ui/Divider';
 import Row from '../../../components/ui/Row';
 import { SPACING } from '../../../constants/layout';
 import { findGapCombos } from '../../../domain/gapCombos';
-import { useGapCandidates } from '../../../hooks/usePortions';
 import ComboDialog from './ComboDialog';
 import { describeComboItems, describeComboPortions } from './comboText';
 import NoComboHint from './NoComboHint';
 
-export default function GapCard({ progress }) {
+export default function GapCard({ progress, candidates }) {
   const { t } = useTranslation();
-  const candidates = useGapCandidates();
   const [selectedCombo, setSelectedCombo] = useState(null);
   const gapG = progress.remainingG;
-  const combos = useMemo(() => candidates && findGapCombos(candidates, gapG), [candidates, gapG]);
+  const combos = useMemo(() => findGapCombos(candidates, gapG), [candidates, gapG]);
 
   return (
     <Card style={styles.card}>
@@ -29,7 +27,7 @@ export default function GapCard({ progress }) {
         </AppText>
         <Badge label={t('gap.toGo', { grams: gapG })} />
       </Row>
-      {combos?.map((combo, index) => (
+      {combos.map((combo, index) => (
         <View key={index}>
           {index > 0 && <Divider />}
           <PortionRow
@@ -44,7 +42,7 @@ export default function GapCard({ progress }) {
           />
         </View>
       ))}
-      {combos?.length === 0 && <NoComboHint candidates={candidates} gapG={gapG} />}
+      {combos.length === 0 && <NoComboHint candidates={candidates} gapG={gapG} />}
       {selectedCombo && (
         <ComboDialog
           combo={selectedCombo}

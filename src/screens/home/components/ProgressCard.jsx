@@ -6,7 +6,7 @@ import { SPACING } from '../../../constants/layout';
 import ProgressSummary from './ProgressSummary';
 import WeekStrip from './WeekStrip';
 
-export default function ProgressCard({ progress }) {
+export default function ProgressCard({ progress, week, streak }) {
   const isReached = progress.state === 'reached';
   const wasReachedRef = useRef(isReached);
 
@@ -19,8 +19,8 @@ export default function ProgressCard({ progress }) {
 
   return (
     <GradientCard tone={isReached ? 'success' : 'primary'} style={styles.card}>
-      <ProgressSummary progress={progress} />
-      <WeekStrip />
+      <ProgressSummary progress={progress} streak={streak} />
+      <WeekStrip week={week} />
     </GradientCard>
   );
 }

@@ -6,18 +6,15 @@ import ProgressRing from '../../../components/ui/ProgressRing';
 import Quantity from '../../../components/ui/Quantity';
 import Row from '../../../components/ui/Row';
 import { RADIUS, SPACING } from '../../../constants/layout';
-import { useToday } from '../../../context/StoreContext';
 import { useThemedStyles } from '../../../context/ThemeContext';
-import { useStreak } from '../../../hooks/useHistory';
 import { useIsCompact, useIsNarrow } from '../../../hooks/useScreenSize';
 import { formatNumber, formatPercent, joinList } from '../../../i18n/format';
 import { describeDayProgress } from '../../../i18n/progress';
 
-export default function ProgressSummary({ progress }) {
+export default function ProgressSummary({ progress, streak }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const isCompact = useIsCompact();
-  const streak = useStreak(useToday()) ?? 0;
   const { totalG, goalG, percent, remainingG } = progress;
   const summary = joinList(
     describeDayProgress(progress),
