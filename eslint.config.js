@@ -97,6 +97,10 @@ module.exports = defineConfig([
           message: 'Use the start or end style property, which mirrors in right-to-left layouts.',
         },
         {
+          selector: 'JSXElement > JSXExpressionContainer > Literal',
+          message: 'A literal child is untranslated text, or a text node outside a Text component.',
+        },
+        {
           selector: 'Literal[value="web"]',
           message: 'Browser-only behaviour belongs in a stand-in in dev/.',
         },

@@ -29,5 +29,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first flow test of a file also transforms the whole app.
   testTimeout: 120_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1GB',
 };

@@ -6,6 +6,7 @@ const PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

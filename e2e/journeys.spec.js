@@ -7,8 +7,7 @@ const {
   scanSample,
 } = require('./support/actions');
 const { launchApp } = require('./support/launchApp');
-
-const MONTH = { scenario: 'month' };
+const { MONTH } = require('./support/scenarios');
 
 function getTotal(page, grams) {
   return page.getByRole('img', { name: new RegExp(`^${grams} of 144 g`) });
@@ -125,4 +124,14 @@ test.describe('check 12: trends range lock', () => {
 
     await expect(page.getByText('Each bar is a month’s average per logged day.')).toBeVisible();
   });
+});
+
+test('typing a search quickly raises no error', async ({ page }) => {
+  const app = await launchApp(page, MONTH);
+  await app.pressControl('search.title');
+
+  await page.keyboard.type('greek yogurt', { delay: 80 });
+  await app.waitForText('food.credit.packagedFoods');
+
+  expect(app.consoleProblems).toEqual([]);
 });

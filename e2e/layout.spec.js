@@ -12,12 +12,14 @@ for (const { language, textScale } of CONFIGURATIONS) {
   test.describe(`${language} at 320 × 568 and ${textScale * 100}% text`, () => {
     test.use({ locale: LANGUAGES[language].languageTag, viewport: { width: 320, height: 568 } });
 
-    for (const state of SCREEN_STATES.filter(({ isMain }) => isMain)) {
-      test(`${state.name} has no horizontal overflow`, async ({ page }) => {
+    // One test per configuration, because a new browser context costs more than a screen does.
+    test('the main screens have no horizontal overflow', async ({ page }) => {
+      test.slow();
+      for (const state of SCREEN_STATES.filter(({ isMain }) => isMain)) {
         await openScreenState(page, state, { language, textScale });
 
-        expect(await page.evaluate(listOverflowingTexts)).toEqual([]);
-      });
-    }
+        expect.soft(await page.evaluate(listOverflowingTexts), state.name).toEqual([]);
+      }
+    });
   });
 }

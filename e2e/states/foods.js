@@ -1,6 +1,6 @@
 const { scanSample, searchFoods } = require('../support/actions');
+const { MONTH } = require('../support/scenarios');
 
-const MONTH = { scenario: 'month' };
 const openScan = (app) => app.pressControl('scan.title');
 
 function defineSearch(query, expectedKey, network = 'online') {

@@ -1,8 +1,10 @@
-const MONTH = { scenario: 'month' };
+const { MONTH } = require('../support/scenarios');
+
 const PREMIUM_YEAR = { scenario: 'year', premium: 'lifetime' };
 
 async function openMonth(app, monthsBack) {
   await app.pressControl('tabs.calendar', 'tab');
+  await app.waitForText('statistics.daysLogged');
   for (let step = 0; step < monthsBack; step += 1) {
     await app.pressControl('calendar.previousMonth');
   }

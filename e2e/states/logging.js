@@ -1,7 +1,6 @@
 const { dragHorizontally, pressContaining } = require('../support/actions');
+const { FIRST_DAY, MONTH } = require('../support/scenarios');
 
-const FIRST_DAY = { scenario: 'firstDay' };
-const MONTH = { scenario: 'month' };
 const waitForHome = (app) => app.waitForText('mealsCard.title');
 const openLogTab = (app) => app.pressControl('tabs.log', 'tab');
 

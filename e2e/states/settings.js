@@ -1,6 +1,6 @@
 const { downloadBackup, openSetting, pickBackupFile } = require('../support/actions');
+const { MONTH } = require('../support/scenarios');
 
-const MONTH = { scenario: 'month' };
 const openSettings = (app) => app.pressControl('settings.title');
 
 function defineSetting(key) {

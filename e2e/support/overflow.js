@@ -1,4 +1,4 @@
-/** Runs in the page. Returns each rendered text that is cut off or sticks out of an ancestor. */
+/** Runs in the page. Returns each rendered text that is clipped or overflows an ancestor. */
 function listOverflowingTexts() {
   const TOLERANCE_PX = 1;
 

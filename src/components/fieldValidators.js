@@ -6,8 +6,9 @@ import { parseCustomGoal } from '../domain/goal';
 import { isNameLengthValid, parseName } from '../domain/name';
 import { formatQuantity } from '../i18n/format';
 import { parseDecimal } from '../utils/decimal';
+import { isInRange } from '../utils/range';
 
-export function describeRangeError({ min, max }, unit) {
+function describeRangeError({ min, max }, unit) {
   return t('validation.range', { min, max: formatQuantity(max, unit) });
 }
 
@@ -19,6 +20,10 @@ export function describeNumberError(text, range, unit) {
 
 export function allowBlank(validate) {
   return (text, formValues) => text.trim() === '' || validate(text, formValues);
+}
+
+export function validateNumber(text, range, unit) {
+  return isInRange(parseDecimal(text), range) || describeNumberError(text, range, unit);
 }
 
 export function validateProtein(text) {

@@ -6,6 +6,6 @@ export const FREE_TREND_RANGES = ['7d', '30d'];
 export const TREND_RANGE_DAYS = { '7d': 7, '30d': 30, '3m': 90, '1y': 365 };
 export const TREND_RANGES = Object.keys(TREND_RANGE_DAYS);
 
-/** The window of entries that feeds gap suggestions and recent foods. */
+/** The window of entries that feeds gap suggestions and recent named entries. */
 export const RECENT_USE_DAYS = 60;
 export const MAX_BACKUP_MEGABYTES = 25;

@@ -51,7 +51,7 @@ test('deleting the entries of a day keeps its row', async () => {
 
 test.each([
   ['a day that already has entries', '2027-01-12'],
-  ['a logged day that lies ahead after travel', '2027-01-13'],
+  ['a logged day that is after today after travel', '2027-01-13'],
 ])('a goal change applies to %s', async (_, date) => {
   const connection = await openConnectionWithGoalChange();
   await addEntries(connection, [buildEntry({ date })]);

@@ -48,7 +48,7 @@ export async function listDaySummaries(connection, { startDate, endDate }) {
   }));
 }
 
-/** Counts consecutive reached days up to `today`, or up to yesterday while today is short. */
+/** Counts consecutive reached days up to `today`, or up to yesterday while today is not. */
 export async function getStreak(connection, today) {
   const { dayCount } = await connection.getFirstAsync(STREAK_SQL, [today]);
   return dayCount;

@@ -91,11 +91,11 @@ describe('the streak on 2027-01-21', () => {
   test.each([
     ['is 0 without entries', '2027-01-21', [], 0],
     ['includes today once it is reached', '2027-01-19', [144, 150, 144], 3],
-    ['ends yesterday while today is short', '2027-01-19', [144, 150, 143.9], 2],
+    ['ends yesterday while today is not', '2027-01-19', [144, 150, 143.9], 2],
     ['is 0 when yesterday and today are short', '2027-01-19', [144, 100, 100], 0],
     ['stops at a short day', '2027-01-18', [144, 143.9, 144, 144], 2],
     ['stops at an empty day', '2027-01-19', [144, 0, 144], 1],
-    ['leaves out a day that lies ahead', '2027-01-21', [144, 144], 1],
+    ['leaves out a day that is after today', '2027-01-21', [144, 144], 1],
     ['is not limited to a trend range', '2026-12-08', Array(45).fill(144), 45],
   ])('%s', async (_, startDate, totals, expected) => {
     expect(await getStreak(await openConnectionWithTotals(startDate, totals), TODAY)).toBe(

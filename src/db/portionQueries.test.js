@@ -6,7 +6,7 @@ import { getLastFoodAmount, listGapCandidates, listRecentPortions } from './port
 const SKYR = buildFood({ id: 'skyr', name: 'Skyr', proteinPer100g: 10, servingG: 150 });
 
 /** Returns one entry a day from 2027-01-10 on, so that the last of `fieldsList` is the latest. */
-function buildDailyEntries(fieldsList) {
+function buildConsecutiveEntries(fieldsList) {
   return listDates('2027-01-10', fieldsList.length).map((date, index) =>
     buildEntry({ date, createdAt: `${date}T11:30:00.000Z`, ...fieldsList[index] }),
   );
@@ -14,7 +14,7 @@ function buildDailyEntries(fieldsList) {
 
 /** A null amount is that of an entry whose protein was edited by hand. */
 function openConnectionWithAmounts(amounts) {
-  const entries = buildDailyEntries(
+  const entries = buildConsecutiveEntries(
     amounts.map((foodAmountG) => ({ name: 'Skyr', foodId: 'skyr', foodAmountG })),
   );
   return openSeededConnection({ foods: [SKYR], entries });
@@ -50,7 +50,7 @@ describe('listGapCandidates', () => {
         buildPreset({ id: name, name, sortIndex }),
       ),
       foods: [{ ...SKYR, lastUsedAt: '2027-01-11T11:30:00.000Z' }],
-      entries: buildDailyEntries([
+      entries: buildConsecutiveEntries([
         { presetId: 'Older' },
         { foodId: 'skyr' },
         { presetId: 'Newer' },
@@ -103,7 +103,7 @@ describe('listRecentPortions', () => {
     ['Eggs', 'Eggs'],
     ['творог', 'Творог'],
   ])('lists only the latest of the manual entries %s and %s', async (olderName, name) => {
-    const entries = buildDailyEntries([
+    const entries = buildConsecutiveEntries([
       { name: olderName, proteinG: 25 },
       { name, proteinG: 18 },
     ]);
@@ -123,7 +123,7 @@ describe('listRecentPortions', () => {
   test('lists the latest eight of foods and manual entries together', async () => {
     const userData = {
       foods: [{ ...SKYR, lastUsedAt: '2027-01-16T18:00:00.000Z' }],
-      entries: buildDailyEntries([...'ABCDEFGH'].map((name) => ({ name }))),
+      entries: buildConsecutiveEntries([...'ABCDEFGH'].map((name) => ({ name }))),
     };
 
     expect((await listNames(listRecentPortions, userData)).join(' ')).toBe('H Skyr G F E D C B');

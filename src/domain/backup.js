@@ -51,14 +51,14 @@ function parseJson(text) {
     // `trim` also removes a byte order mark.
     return JSON.parse(text.trim());
   } catch {
-    const isOurFile = text.includes(FORMAT_NAME) || text.trim() === '';
-    throw new BackupError(isOurFile ? 'incomplete' : 'foreign');
+    const isTruncatedBackup = text.includes(FORMAT_NAME) || text.trim() === '';
+    throw new BackupError(isTruncatedBackup ? 'incomplete' : 'unknownFormat');
   }
 }
 
 function assertFormat(content) {
   if (content?.format !== FORMAT_NAME) {
-    throw new BackupError('foreign');
+    throw new BackupError('unknownFormat');
   }
   if (content.version > FORMAT_VERSION) {
     throw new BackupError('newerVersion');

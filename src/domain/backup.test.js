@@ -45,9 +45,9 @@ test('a file over 25 MB is rejected as tooLarge', () => {
 test.each([
   ['an empty file', 'incomplete', ''],
   ['a truncated backup', 'incomplete', BACKUP_TEXT.slice(0, -1)],
-  ['a spreadsheet', 'foreign', 'Date,Protein\r\n2027-01-21,25'],
-  ['the JSON of another app', 'foreign', '{"version":1,"entries":[]}'],
-  ['JSON null', 'foreign', 'null'],
+  ['a spreadsheet', 'unknownFormat', 'Date,Protein\r\n2027-01-21,25'],
+  ['the JSON of another app', 'unknownFormat', '{"version":1,"entries":[]}'],
+  ['JSON null', 'unknownFormat', 'null'],
   ['a version 2 backup', 'newerVersion', '{"format":"aminote-backup","version":2}'],
 ])('%s is rejected as %s', (_, reason, text) => {
   expect(() => parseBackup(text)).toThrow(matchBackupError(reason));

@@ -37,7 +37,8 @@ export function computeMealProgress({ entries, goal, elapsedMeals }) {
     const totalG = sumProtein(entries.filter((entry) => entry.meal === meal));
     const targetG = targets[meal];
     const guideG = meal === 'snack' ? null : goal.mealGuideG;
-    const isDue = totalG > 0 || (entries.length > 0 && elapsedMeals.includes(meal));
+    const isSkipped = targetG > 0 && entries.length > 0 && elapsedMeals.includes(meal);
+    const isDue = totalG > 0 || isSkipped;
     const underGuideG = isDue && guideG !== null ? computeShortfall(totalG, guideG) : 0;
     const state = underGuideG > 0 ? 'underGuide' : getDayState({ totalG, goalG: targetG });
     return { meal, totalG, targetG, guideG, underGuideG, state };

@@ -31,13 +31,7 @@ export function createEntry(portion, { id, date, time, meal, timestamp }) {
   };
 }
 
-/** Protein that was edited by hand no longer describes the amount of food, which is cleared. */
-export function applyEntryChanges(entry, changes, timestamp) {
-  const foodAmountG = changes.proteinG === entry.proteinG ? entry.foodAmountG : null;
-  return { ...entry, ...changes, foodAmountG, updatedAt: timestamp };
-}
-
-/** `storedDate` stays valid when it lies ahead, as it can after travel across time zones. */
+/** `storedDate` stays valid after `today` too, which follows travel across time zones. */
 export function isEntryDateValid(date, { today, storedDate }) {
   return date <= today || date === storedDate;
 }

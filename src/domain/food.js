@@ -1,7 +1,8 @@
+import { LABEL_AMOUNT_G } from '../constants/nutrition';
 import { roundToTenth } from '../utils/rounding';
 
 export function computePortionProtein({ proteinPer100g }, foodAmountG) {
-  return roundToTenth((proteinPer100g * foodAmountG) / 100);
+  return roundToTenth((proteinPer100g * foodAmountG) / LABEL_AMOUNT_G);
 }
 
 /** Completes `fields` to a Food. Its `id` stays null until the food is saved. */

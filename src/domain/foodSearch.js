@@ -41,8 +41,8 @@ function rankTerm(text, { wholeWords, wordPrefix, substring }) {
   return text.includes(substring) ? RANK.substring : RANK.noMatch;
 }
 
-/** Unless its name matches exactly, an entry has the rank of its worst-matching term. */
-function rankEntry({ name, text }, exactNames, terms) {
+/** Unless its name matches exactly, an index item has the rank of its worst-matching term. */
+function rankIndexItem({ name, text }, exactNames, terms) {
   if (exactNames.includes(name)) {
     return RANK.exactName;
   }
@@ -69,7 +69,7 @@ export function searchIndex(index, query) {
   const exactNames = listWordForms(normalizedQuery);
   const terms = normalizedQuery.split(' ').map(createTerm);
   return index
-    .map((entry) => ({ food: entry.food, rank: rankEntry(entry, exactNames, terms) }))
+    .map((item) => ({ food: item.food, rank: rankIndexItem(item, exactNames, terms) }))
     .filter(({ rank }) => rank !== RANK.noMatch)
     .sort((first, second) => first.rank - second.rank)
     .slice(0, MAX_RESULT_COUNT)

@@ -7,7 +7,7 @@ const MAX_EXCESS_TENTHS = toTenths(10);
 const ITEM_SCORE = MAX_EXCESS_TENTHS + 1;
 
 /**
- * Returns up to three `{ items, totalG }` that close `gapG` with at most 10 g to spare: fewest
+ * Returns up to three `{ items, totalG }` that close `gapG` with at most 10 g of excess: fewest
  * items first, then closest to the gap. Remaining ties follow the order of `candidates`.
  *
  * A combo is a base of zero, one or two items plus a last item that is looked up by the remainder,
@@ -18,28 +18,28 @@ export function findGapCombos(candidates, gapG) {
   const items = candidates.map(({ proteinG }, index) => ({ index, tenths: toTenths(proteinG) }));
   const lastItemsByRemainder = indexByRemainder(items);
   const ranking = [];
-  let scoreToBeat = Infinity;
+  let scoreThreshold = Infinity;
 
-  function canRank(itemCount, excess) {
-    return excess <= MAX_EXCESS_TENTHS && itemCount * ITEM_SCORE + excess < scoreToBeat;
+  function isScoreEligible(itemCount, excess) {
+    return excess <= MAX_EXCESS_TENTHS && itemCount * ITEM_SCORE + excess < scoreThreshold;
   }
 
-  function completeBase(base, remainder) {
+  function addCombosWithBase(base, remainder) {
     for (const lastItem of lastItemsByRemainder.get(remainder) ?? []) {
       const combo = [...base, lastItem];
       const excess = lastItem.tenths - remainder;
       // Index order counts each combo once. An item no larger than the excess is not needed.
       const isValid = base.every((item) => item.index <= lastItem.index && item.tenths > excess);
-      if (isValid && canRank(combo.length, excess)) {
+      if (isValid && isScoreEligible(combo.length, excess)) {
         ranking.push({ items: combo, excess, score: combo.length * ITEM_SCORE + excess });
         ranking.sort((first, second) => first.score - second.score).splice(MAX_COMBO_COUNT);
-        scoreToBeat = ranking[MAX_COMBO_COUNT - 1]?.score ?? Infinity;
+        scoreThreshold = ranking[MAX_COMBO_COUNT - 1]?.score ?? Infinity;
       }
     }
   }
 
-  completeBase([], gapTenths);
-  items.forEach((item) => completeBase([item], gapTenths - item.tenths));
+  addCombosWithBase([], gapTenths);
+  items.forEach((item) => addCombosWithBase([item], gapTenths - item.tenths));
   for (const first of items) {
     for (const second of items.slice(first.index)) {
       const remainder = gapTenths - first.tenths - second.tenths;
@@ -49,9 +49,9 @@ export function findGapCombos(candidates, gapG) {
       if (
         leastExcess < first.tenths &&
         leastExcess < second.tenths &&
-        canRank(MAX_ITEM_COUNT, leastExcess)
+        isScoreEligible(MAX_ITEM_COUNT, leastExcess)
       ) {
-        completeBase([first, second], remainder);
+        addCombosWithBase([first, second], remainder);
       }
     }
   }
@@ -63,7 +63,7 @@ export function findGapCombos(candidates, gapG) {
 }
 
 /** Tells whether `gapG` is too large for any combo of `candidates`. */
-export function isGapOutOfReach(candidates, gapG) {
+export function isGapAboveMaxTotal(candidates, gapG) {
   return candidates.every(({ proteinG }) => toTenths(proteinG) * MAX_ITEM_COUNT < toTenths(gapG));
 }
 

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { countComboItems, findGapCombos, isGapOutOfReach } from './gapCombos';
+import { countComboItems, findGapCombos, isGapAboveMaxTotal } from './gapCombos';
 
 /** The keys of `gramsById` are in order of use, most recent first. */
 function describeCombos(gramsById, gapG) {
@@ -88,8 +88,8 @@ describe('findGapCombos', () => {
 test.each([
   [90, false],
   [90.1, true],
-])('isGapOutOfReach of %d g with a largest candidate of 30 g is %p', (gapG, expected) => {
-  expect(isGapOutOfReach([{ proteinG: 15 }, { proteinG: 30 }], gapG)).toBe(expected);
+])('isGapAboveMaxTotal of %d g with a largest candidate of 30 g is %p', (gapG, expected) => {
+  expect(isGapAboveMaxTotal([{ proteinG: 15 }, { proteinG: 30 }], gapG)).toBe(expected);
 });
 
 test('countComboItems groups a repeated item', () => {

@@ -35,7 +35,7 @@ export function computeBars(days, { interval, firstWeekday }) {
 }
 
 /** Returns the meal whose average is furthest below its average target, or null. */
-export function findShortestMeal(days, today) {
+export function findLargestMealShortfall(days, today) {
   const loggedDays = days.filter(isLogged).map(({ date, mealTotals, goalG, mealSplit }) => ({
     date,
     mealTotals,
@@ -50,8 +50,8 @@ export function findShortestMeal(days, today) {
     return { meal, averageG, targetG, shortfallG: computeShortfall(averageG, targetG) };
   });
 
-  const [shortestMeal] = meals.sort((first, second) => second.shortfallG - first.shortfallG);
-  return shortestMeal.shortfallG > 0 ? shortestMeal : null;
+  const [mealShortfall] = meals.sort((first, second) => second.shortfallG - first.shortfallG);
+  return mealShortfall.shortfallG > 0 ? mealShortfall : null;
 }
 
 function isLogged(day) {

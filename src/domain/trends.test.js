@@ -1,7 +1,7 @@
 import { listDates } from '../../tests/support/dates';
 import { TREND_RANGE_DAYS } from '../constants/limits';
 import { getTrailingPeriod } from '../utils/dates';
-import { BAR_INTERVALS, computeBars, computeStatistics, findShortestMeal } from './trends';
+import { BAR_INTERVALS, computeBars, computeStatistics, findLargestMealShortfall } from './trends';
 
 function buildDays(totals, startDate = '2027-01-01') {
   return listDates(startDate, totals.length).map((date, index) => ({
@@ -85,7 +85,7 @@ describe('computeBars', () => {
   });
 });
 
-describe('findShortestMeal', () => {
+describe('findLargestMealShortfall', () => {
   function buildDay(date, [breakfast, lunch, snack, dinner]) {
     return {
       date,
@@ -103,7 +103,7 @@ describe('findShortestMeal', () => {
       buildDay('2027-01-20', [20, 0, 15, 30]),
     ];
 
-    expect(findShortestMeal(days, '2027-01-21')).toEqual({
+    expect(findLargestMealShortfall(days, '2027-01-21')).toEqual({
       meal: 'lunch',
       averageG: 5,
       targetG: 30,
@@ -116,6 +116,6 @@ describe('findShortestMeal', () => {
     ['nothing is logged', buildDay('2027-01-20', [0, 0, 0, 0])],
     ['the only short meals are still empty today', buildDay('2027-01-21', [25, 0, 0, 0])],
   ])('returns null when %s', (_, day) => {
-    expect(findShortestMeal([day], '2027-01-21')).toBeNull();
+    expect(findLargestMealShortfall([day], '2027-01-21')).toBeNull();
   });
 });

@@ -8,9 +8,9 @@ import { sumProtein } from '../domain/dayProgress';
 import { createEntry } from '../domain/entry';
 import { getDefaultMeal } from '../domain/mealTimes';
 import { describeProtein } from '../i18n/foods';
-import { joinList } from '../i18n/format';
+import { formatDateUnlessToday, joinDetails, joinList } from '../i18n/format';
 import { toDateKey, toTimeKey } from '../utils/dates';
-import { showToast } from './toast';
+import { showToast } from '../utils/toast';
 import { useDatabaseWrite } from './useDatabaseWrite';
 
 /**
@@ -36,7 +36,11 @@ export function useAddEntries() {
         const name = joinList(...new Set(entries.map((entry) => entry.name)));
         showToast({
           title: t(`entry.addedTo.${entries[0].meal}`),
-          detail: describeProtein({ name, proteinG: sumProtein(entries) }),
+          detail: joinDetails(
+            formatDateUnlessToday(entries[0].date, toDateKey(new Date())),
+            describeProtein({ name, proteinG: sumProtein(entries) }),
+          ),
+          isScreenBound: true,
           onUndo: () =>
             writeDatabase(['entries'], (connection) => deleteEntries(connection, entries)),
         });

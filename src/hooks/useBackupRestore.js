@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
 import { countUserData, replaceUserData } from '../db/userData';
 import { assertBackupSize, BackupError, parseBackup } from '../domain/backup';
-import { showToast } from './toast';
+import { showToast } from '../utils/toast';
 import { useDatabaseWrite } from './useDatabaseWrite';
 import { useRequestNotificationPermission } from './useNotificationPermission';
 
@@ -13,7 +13,7 @@ const IDLE_STATE = { step: 'idle' };
 /** `state.step` is `idle`, `rejected`, `confirming` or `restoring`. */
 export function useBackupRestore() {
   const { t } = useTranslation();
-  const { database, fileService } = useServices();
+  const { database, fileService, crashReporter } = useServices();
   const writeDatabase = useDatabaseWrite();
   const requestPermission = useRequestNotificationPermission();
   const [state, setState] = useState(IDLE_STATE);
@@ -28,8 +28,12 @@ export function useBackupRestore() {
         setState({ step: 'confirming', userData, currentCounts });
       }
     } catch (error) {
-      const { reason, path } = error instanceof BackupError ? error : { reason: 'unreadable' };
-      setState({ step: 'rejected', reason, path });
+      if (error instanceof BackupError) {
+        setState({ step: 'rejected', reason: error.reason, path: error.path });
+      } else {
+        crashReporter.reportError(error);
+        setState({ step: 'rejected', reason: 'unreadable' });
+      }
     }
   }
 

@@ -5,7 +5,7 @@ import { findSavedFood } from '../db/foodRepository';
 import { incrementScanCount } from '../db/scanCounterRepository';
 import { getBarcodeVariants } from '../domain/barcode';
 import { isFoodComplete } from '../domain/food';
-import { getRequestStatus } from './requestStatus';
+import { getRequestStatus } from '../utils/requestStatus';
 import { useDatabaseWrite } from './useDatabaseWrite';
 
 /** Looks `barcode` up once, in saved foods first. When done, a null `food` means not found. */

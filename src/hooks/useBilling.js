@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { DEVICE_STATE_OPTIONS } from '../constants/queries';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/StoreContext';
 import { updateSettings } from '../db/settingsRepository';
 import { getPurchaseState } from '../domain/premium';
-import { DEVICE_STATE_OPTIONS } from './deviceState';
 import { useDatabaseWrite } from './useDatabaseWrite';
 
 const ENTITLEMENT_KEY = ['entitlement'];

@@ -9,7 +9,7 @@ const STORE_TABLES = ['profile', 'settings'];
 
 /**
  * Returns `writeDatabase(tables, write)`, which runs `write(connection)` in one transaction and
- * refreshes whatever reads `tables`. It resolves to false, with the user told, when the write fails.
+ * refreshes whatever reads `tables`. A failed write shows an error toast and resolves to false.
  */
 export function useDatabaseWrite() {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
 import { deleteUserData, purgeDeletedContent } from '../db/userData';
-import { hideToast } from './toast';
+import { hideToast } from '../utils/toast';
 import { useDatabaseWrite } from './useDatabaseWrite';
 
 export function useDeleteAllData() {

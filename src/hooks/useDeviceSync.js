@@ -7,7 +7,7 @@ import { useAppStateChange } from './useAppState';
 
 const MS_PER_MINUTE = 60_000;
 
-/** Keeps the app in step with the phone's clock, time zone and language. Mount once. */
+/** Synchronizes the store with the phone's clock, time zone and language. Mount once. */
 export function useDeviceSync() {
   const refreshClock = useAppStore((state) => state.refreshClock);
   const refreshLocale = useAppStore((state) => state.refreshLocale);

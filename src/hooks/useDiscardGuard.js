@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 
-/** Pass the result to `<DiscardDialog>`. Once a form is saved, it lets the screen close unasked. */
+/** Pass the result to `<DiscardDialog>`. Once a form is saved, the screen closes without it. */
 export function useDiscardGuard() {
   const navigation = useNavigation();
   const isReleasedRef = useRef(false);

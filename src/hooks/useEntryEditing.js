@@ -1,16 +1,15 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteEntries, saveEntries } from '../db/entryRepository';
-import { applyEntryChanges } from '../domain/entry';
 import { describeProtein } from '../i18n/foods';
-import { showToast } from './toast';
+import { showToast } from '../utils/toast';
 import { useDatabaseWrite } from './useDatabaseWrite';
 
 export function useUpdateEntry() {
   const writeDatabase = useDatabaseWrite();
 
   return (entry, changes) => {
-    const updatedEntry = applyEntryChanges(entry, changes, new Date().toISOString());
+    const updatedEntry = { ...entry, ...changes, updatedAt: new Date().toISOString() };
     return writeDatabase(['entries'], (connection) => saveEntries(connection, [updatedEntry]));
   };
 }

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
-import { showToast } from './toast';
+import { showToast } from '../utils/toast';
 
 /** Returns `reportFailure(error, title)`, which tells both the user and the crash reporter. */
 export function useFailureReport() {

@@ -6,7 +6,7 @@ import { getFoodKey } from '../domain/food';
 import { buildSearchIndex, isOnlineQuery, searchIndex } from '../domain/foodSearch';
 import { listStapleFoods } from '../domain/staples';
 import { localizeFood } from '../i18n/foods';
-import { getRequestStatus } from './requestStatus';
+import { getRequestStatus } from '../utils/requestStatus';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useSavedFoods } from './useFoods';
 

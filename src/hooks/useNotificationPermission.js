@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { DEVICE_STATE_OPTIONS } from '../constants/queries';
 import { useServices } from '../context/ServicesContext';
-import { DEVICE_STATE_OPTIONS } from './deviceState';
 
 const QUERY_KEY = ['notificationPermission'];
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
 import { useIsPremium } from '../context/StoreContext';
 import * as presetRepository from '../db/presetRepository';
 import { canAddPreset } from '../domain/freeTierLimits';
@@ -9,6 +10,7 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDatabaseWrite } from './useDatabaseWrite';
 
 const TABLES = ['presets'];
+const DOUBLE_TAP_MS = 400;
 
 export function usePresets() {
   return useDatabaseQuery({
@@ -40,12 +42,19 @@ export function useOpenNewPreset() {
 /** Returns `logPreset(preset, destination)`; the meal defaults to the preset's own. */
 export function useLogPreset() {
   const logPortions = useAddEntries();
+  const lastTapRef = useRef({ presetId: null, time: 0 });
 
-  return (preset, destination) =>
-    logPortions([createPresetPortion(preset)], {
+  return async (preset, destination) => {
+    const { presetId, time } = lastTapRef.current;
+    if (presetId === preset.id && performance.now() - time < DOUBLE_TAP_MS) {
+      return false;
+    }
+    lastTapRef.current = { presetId: preset.id, time: performance.now() };
+    return logPortions([createPresetPortion(preset)], {
       ...destination,
       meal: destination?.meal ?? preset.defaultMeal,
     });
+  };
 }
 
 export function usePresetEditing() {

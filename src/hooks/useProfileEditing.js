@@ -12,12 +12,6 @@ export function useSaveProfile() {
     writeDatabase(['profile', 'dayGoals'], (connection) => saveProfile(connection, profile, today));
 }
 
-export function useUpdateSettings() {
-  const writeDatabase = useDatabaseWrite();
-  return (changes) =>
-    writeDatabase(['settings'], (connection) => updateSettings(connection, changes));
-}
-
 export function useCompleteOnboarding() {
   const today = useToday();
   const writeDatabase = useDatabaseWrite();

@@ -8,6 +8,8 @@ import { useNotificationPermission } from './useNotificationPermission';
 
 // Scheduled ahead, so that the reminder also fires on days when the app stays closed.
 const SCHEDULED_DAY_COUNT = 30;
+// Android can deliver this late, so a reminder that is past due stays pending for as long.
+const MAX_DELIVERY_DELAY_MS = 60 * 60_000;
 
 /** Derives the scheduled notifications from the app's state, so that no write has to. Mount once. */
 export function useReminderSync() {
@@ -38,10 +40,9 @@ function useTodayReminder(isActive) {
       const time = toLocalDate(today, reminderTime);
       const isTimeChanged = syncedTimeRef.current !== reminderTime;
       syncedTimeRef.current = reminderTime;
-      // A reminder that is due and still true stays pending: Android can deliver it an hour late.
       if (remainingG > 0 && time > new Date()) {
         await notifier.schedule(time, t('reminder.text', { grams: remainingG }));
-      } else if (remainingG === 0 || isTimeChanged) {
+      } else if (remainingG === 0 || isTimeChanged || Date.now() - time > MAX_DELIVERY_DELAY_MS) {
         await notifier.cancelToday();
       }
     }

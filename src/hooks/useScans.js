@@ -16,23 +16,23 @@ export function useScansLeft() {
   return scanCount === undefined ? undefined : countScansLeft({ isPremium, scanCount });
 }
 
-/** Returns `getScanRoute(params)`: the Scan route, or the Paywall when no scan is left. */
-export function useScanRoute() {
-  const scansLeft = useScansLeft();
-
-  return (params) => {
-    const nextRoute = { name: 'Scan', params };
-    return scansLeft === 0
-      ? { name: 'Paywall', params: { benefit: 'scans', nextRoute } }
-      : nextRoute;
-  };
+/** Returns the Paywall's route params for continuing to Scan with `scanParams`. */
+export function getScanPaywallParams(scanParams) {
+  return { benefit: 'scans', nextRoute: { name: 'Scan', params: scanParams } };
 }
 
+/** Returns `openScan(params, { replacesScreen })`, which opens the Paywall when no scan is left. */
 export function useOpenScan() {
   const navigation = useNavigation();
-  const getScanRoute = useScanRoute();
-  return (params) => {
-    const route = getScanRoute(params);
-    navigation.navigate(route.name, route.params);
+  const scansLeft = useScansLeft();
+
+  return (params, { replacesScreen = false } = {}) => {
+    if (scansLeft === 0) {
+      navigation.navigate('Paywall', getScanPaywallParams(params));
+    } else if (replacesScreen) {
+      navigation.replace('Scan', params);
+    } else {
+      navigation.navigate('Scan', params);
+    }
   };
 }

@@ -5,15 +5,15 @@ const COMPACT_WIDTH = 300;
 
 /** True on the smallest phones, and on others once the text is enlarged. */
 export function useIsNarrow() {
-  return useTextWidth() < NARROW_WIDTH;
+  return useFontScaledWidth() < NARROW_WIDTH;
 }
 
 /** True when the text is so large that side-by-side layouts no longer fit. */
 export function useIsCompact() {
-  return useTextWidth() < COMPACT_WIDTH;
+  return useFontScaledWidth() < COMPACT_WIDTH;
 }
 
-function useTextWidth() {
+function useFontScaledWidth() {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale;
 }

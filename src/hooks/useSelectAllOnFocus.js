@@ -1,30 +1,24 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /**
  * Returns TextInput props that select `value` on focus. `selectTextOnFocus` cannot do it: iOS skips
  * it for `autoFocus`, and Android applies it again mid-typing when the input is resized.
  */
-export function useSelectAllOnFocus(value, onChangeText) {
+export function useSelectAllOnFocus(value) {
   const [selection, setSelection] = useState(undefined);
 
-  function handleSelectionChange({ nativeEvent }) {
-    const { start, end } = nativeEvent.selection;
-    // The input has applied the selection, and from here on the user controls it.
-    if (start === selection?.start && end === selection?.end) {
-      setSelection(undefined);
+  // The selection is controlled for one frame only, so that the user can move the caret.
+  useEffect(() => {
+    if (!selection) {
+      return undefined;
     }
-  }
-
-  function handleChangeText(text) {
-    setSelection(undefined);
-    onChangeText(text);
-  }
+    const frameId = requestAnimationFrame(() => setSelection(undefined));
+    return () => cancelAnimationFrame(frameId);
+  }, [selection]);
 
   return {
-    value,
     selection,
     onFocus: () => setSelection(value === '' ? undefined : { start: 0, end: value.length }),
-    onSelectionChange: handleSelectionChange,
-    onChangeText: handleChangeText,
+    onChange: () => setSelection(undefined),
   };
 }

@@ -7,7 +7,7 @@ import { useTheme } from '../context/ThemeContext';
 
 /** Applies the theme and layout direction to the native window and its dialogs. Mount once. */
 export function useWindowSync() {
-  const { setLayoutDirection } = useServices();
+  const { setLayoutDirection, crashReporter } = useServices();
   const { colors, direction } = useTheme();
   const { colorScheme } = useSettings();
 
@@ -20,6 +20,6 @@ export function useWindowSync() {
   }, [colors]);
 
   useEffect(() => {
-    setLayoutDirection(direction);
-  }, [direction, setLayoutDirection]);
+    setLayoutDirection(direction).catch((error) => crashReporter.reportError(error));
+  }, [direction, setLayoutDirection, crashReporter]);
 }

@@ -49,7 +49,7 @@ export function formatPercent(percent) {
   return formatNumber(percent / 100, 'percent');
 }
 
-/** `unit` is `g`, `ml`, `kg` or `lb`. */
+/** `unit` is `g`, `ml`, `kg`, `lb` or `kcal`. */
 export function formatQuantity(value, unit) {
   return t(`quantity.${unit}`, { value: roundToTenth(value) });
 }
@@ -83,6 +83,11 @@ export function formatRelativeDate(dateKey, today) {
     return t('common.yesterday');
   }
   return formatDateInYear(dateKey, 'monthDay', today);
+}
+
+/** Returns null for today, for which a null or undefined `dateKey` also stands. */
+export function formatDateUnlessToday(dateKey, today) {
+  return dateKey && dateKey !== today ? formatRelativeDate(dateKey, today) : null;
 }
 
 export function formatPeriod({ startDate, endDate }) {
@@ -126,9 +131,14 @@ function isSameYear(firstDateKey, secondDateKey) {
 
 function getFormatter(Formatter, style, options) {
   if (!formatters.has(style)) {
-    // Date keys are Gregorian. Hermes on iOS honours the calendar only as an extension of the tag.
-    const [baseTag] = activeLocale.languageTag.split('-u-');
-    formatters.set(style, new Formatter(`${baseTag}-u-ca-gregory`, options));
+    formatters.set(style, new Formatter(toGregorianTag(activeLocale.languageTag), options));
   }
   return formatters.get(style);
+}
+
+// Date keys are Gregorian, and Hermes on iOS honours a calendar only as an extension of the tag.
+function toGregorianTag(languageTag) {
+  const [baseTag] = languageTag.split('-u-');
+  const [numberingSystem = ''] = languageTag.match(/-nu-\w+/) ?? [];
+  return `${baseTag}-u-ca-gregory${numberingSystem}`;
 }

@@ -110,3 +110,9 @@ test.each([
 
   expect(normalizeSpaces(formatTime(time))).toBe(expected);
 });
+
+test('keeps the numbering system that the phone asks for', () => {
+  applyLanguageTag('ar-EG-u-nu-latn');
+
+  expect(formatNumber(25.5)).toBe('25.5');
+});

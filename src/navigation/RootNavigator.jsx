@@ -1,7 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
-import AppErrorBoundary from '../components/AppErrorBoundary';
 import { useAppStore } from '../context/StoreContext';
 import { useTheme } from '../context/ThemeContext';
 import DayDetailScreen from '../screens/calendar/DayDetailScreen';
@@ -23,21 +21,10 @@ import PreferenceScreen from '../screens/settings/PreferenceScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import SourcesScreen from '../screens/settings/SourcesScreen';
 import OnboardingNavigator from './OnboardingNavigator';
+import ScreenLayout from './ScreenLayout';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
-
-// Each screen measures its own safe area, since an iOS modal does not reach the status bar.
-function renderScreenLayout({ navigation, route, children }) {
-  const isFirstScreen = ['Tabs', 'Onboarding'].includes(route.name);
-  return (
-    <SafeAreaProvider>
-      <AppErrorBoundary onBack={isFirstScreen ? undefined : navigation.goBack}>
-        {children}
-      </AppErrorBoundary>
-    </SafeAreaProvider>
-  );
-}
 
 export default function RootNavigator() {
   const { colors, scheme, direction } = useTheme();
@@ -51,7 +38,10 @@ export default function RootNavigator() {
   // Pushed screens name no presentation: on iOS, an explicit `card` would open behind a modal.
   return (
     <NavigationContainer theme={theme} direction={direction} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={(props) => <ScreenLayout {...props} />}
+      >
         {hasProfile ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

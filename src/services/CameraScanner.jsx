@@ -10,18 +10,18 @@ const BARCODE_FORMATS = ['ean-13', 'ean-8', 'upc-a', 'upc-e'];
 function useRequestedPermission() {
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
   // Android keeps `canRequestPermission` true after the first refusal.
-  const [isAsking, setIsAsking] = useState(canRequestPermission);
+  const [isRequesting, setIsRequesting] = useState(canRequestPermission);
 
   useEffect(() => {
-    if (isAsking) {
-      requestPermission().finally(() => setIsAsking(false));
+    if (isRequesting) {
+      requestPermission().finally(() => setIsRequesting(false));
     }
-  }, [isAsking, requestPermission]);
+  }, [isRequesting, requestPermission]);
 
   if (hasPermission) {
     return 'granted';
   }
-  return isAsking ? 'asking' : 'denied';
+  return isRequesting ? 'asking' : 'denied';
 }
 
 function getScannerState({ permission, device, hasFailed }) {

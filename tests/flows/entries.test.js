@@ -218,7 +218,7 @@ describe('saving', () => {
     expect(await listStoredEntries(connection)).toHaveLength(1);
   });
 
-  test('a failed write says so and keeps the input', async () => {
+  test('a failed write shows an error and keeps the input', async () => {
     const { connection } = await openAddEntry();
     await fillField('Protein in grams', '25');
     await fillField('Food name (optional)', 'Eggs');
@@ -294,7 +294,7 @@ describe('editing', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter between 0.1 and 300 g');
   });
 
-  test('a failed write says so and keeps the input', async () => {
+  test('a failed write shows an error and keeps the input', async () => {
     const { connection } = await openEditEntry();
     await fillField('Protein in grams', '40');
     failStatements(connection, /COMMIT/);
@@ -328,7 +328,7 @@ describe('editing', () => {
   });
 });
 
-describe('discard question', () => {
+describe('discard dialog', () => {
   test('an untouched form closes without it', async () => {
     await openAddEntry();
 
@@ -337,7 +337,7 @@ describe('discard question', () => {
     expect(getHeading('Today')).toBeOnTheScreen();
   });
 
-  test.each(['Close', 'Search', 'Scan'])('%s asks it when grams are typed', async (buttonName) => {
+  test.each(['Close', 'Search', 'Scan'])('%s opens it when grams are typed', async (buttonName) => {
     await openAddEntry();
     await fillField('Protein in grams', '25');
 
@@ -346,7 +346,7 @@ describe('discard question', () => {
     expect(getHeading('Discard your changes?')).toBeOnTheScreen();
   });
 
-  test('Close asks it when only the meal of an entry was edited', async () => {
+  test('Close opens it when only the meal of an entry was edited', async () => {
     await openEditEntry();
     await pressRadio('Dinner');
 
@@ -455,7 +455,7 @@ describe('Same as yesterday', () => {
 });
 
 describe('deleting', () => {
-  test('Delete in Edit entry removes the entry without a discard question', async () => {
+  test('Delete in Edit entry removes the entry without a discard dialog', async () => {
     await openEditEntry();
     await fillField('Protein in grams', '40');
 
@@ -475,7 +475,7 @@ describe('deleting', () => {
     expect(screen.getByText('Nothing logged yet')).toBeOnTheScreen();
   });
 
-  test('a failed delete says so and keeps the entry', async () => {
+  test('a failed delete shows an error and keeps the entry', async () => {
     const { connection } = await renderApp({ entries: [EGGS] });
     failStatements(connection, /DELETE FROM entries/);
 
@@ -630,5 +630,59 @@ describe('an entry dated tomorrow after travel', () => {
       'Current streak, 0 days',
       'Best day, 25 g, 21 Jan',
     ]);
+  });
+});
+
+describe('destination', () => {
+  test('a form left open past midnight saves to the new day', async () => {
+    const { connection } = await openAddEntry({ now: '2027-01-21T23:59' });
+    await fillField('Protein in grams', '20');
+    await advanceTime(120_000);
+
+    await pressButton('Add 20 g to dinner');
+
+    expect(await listStoredEntries(connection)).toMatchObject([
+      { date: '2027-01-22', time: '00:01' },
+    ]);
+  });
+
+  test('the toast names a day other than today', async () => {
+    await openAddEntry({ now: '2027-01-21T00:30' });
+    await pressButton('Yesterday');
+    await fillField('Protein in grams', '20');
+
+    await pressButton('Add 20 g to dinner');
+
+    expect(screen.getByText('Yesterday · 20 g')).toBeOnTheScreen();
+  });
+
+  test('a preset is not logged to a future date', async () => {
+    const { connection } = await openAddEntry({ presets: [buildPreset()] });
+    await pressButton('Date, Today');
+    await fillField('Date', '2027-02-20');
+
+    await pressButton('Log Shake, 30 g');
+
+    expect(await listStoredEntries(connection)).toEqual([]);
+  });
+});
+
+describe('typed text', () => {
+  test('stays in the form when a preset is logged', async () => {
+    await openAddEntry({ presets: [buildPreset()] });
+    await fillField('Protein in grams', '12');
+
+    await pressButton('Log Shake, 30 g');
+
+    expect(screen.getByLabelText('Protein in grams')).toHaveDisplayValue('12');
+  });
+
+  test('a name becomes the query of Search', async () => {
+    await openAddEntry();
+    await fillField('Food name (optional)', 'tuna');
+
+    await pressButton('Search');
+
+    expect(screen.getByLabelText('Search foods')).toHaveDisplayValue('tuna');
   });
 });

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { fillField, pressButton, pressLink, pressRadio, pressTab } from '../support/actions';
 import { buildEntry, buildFood, YESTERDAY } from '../support/builders';
 import { listFoodRows, scanSample, searchFoods, SKYR_BARCODE } from '../support/foodSteps';
+import { advanceTime } from '../support/phone';
 import { renderApp } from '../support/renderApp';
 import { failStatements } from '../support/testDatabase';
 
@@ -317,4 +318,26 @@ describe('from Day detail, logging saves to that day and returns there', () => {
 
     expectEntryOnYesterday(/^Protein, 20 g/);
   });
+});
+
+test('a staple that is renamed and corrected logs its corrected protein', async () => {
+  await renderApp();
+  await pressButton('Search');
+  await pressButton(/^Egg, Staple food/);
+  await pressButton('Correct values');
+  await fillField('Name', 'Duck egg');
+  await fillField('Protein', '20');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Log 10 g protein' })).toBeOnTheScreen();
+});
+
+test('the amount’s selection is released after the focus, so that the caret can move', async () => {
+  await openFood('Skyr');
+  fireEvent(screen.getByLabelText('Amount of food'), 'focus');
+
+  await advanceTime(50);
+
+  expect(screen.getByLabelText('Amount of food').props.selection).toBeUndefined();
 });

@@ -278,7 +278,7 @@ describe('logging a combo', () => {
     expect(listLabels('img')).toEqual(['114 of 144 g, 79%, 30 g left']);
   });
 
-  test('a failed write says so and logs no item', async () => {
+  test('a failed write shows an error and logs no item', async () => {
     const { connection } = await openComboDialog();
     failStatements(connection, /COMMIT/);
 
@@ -325,4 +325,30 @@ describe('logging from Home', () => {
 
     expect(listLabels('button', /^Shake, /)).toHaveLength(2);
   });
+});
+
+test('a double tap on a preset writes one entry', async () => {
+  const { connection } = await renderApp({ presets: [buildPreset()] });
+
+  await pressButton('Log Shake, 30 g');
+  await pressButton('Log Shake, 30 g');
+
+  expect(await listStoredEntries(connection)).toHaveLength(1);
+});
+
+test('opening a screen hides the Undo of an added entry', async () => {
+  await renderApp({ presets: [buildPreset()] });
+  await pressButton('Log Shake, 30 g');
+
+  await pressButton('Scan');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
+
+test('an empty main meal with a 0% share is not under the guide', async () => {
+  const mealSplit = { breakfast: 0, lunch: 50, snack: 0, dinner: 50 };
+
+  await renderApp({ profile: buildProfile({ mealSplit }), entries: [buildEntry()] });
+
+  expect(getMealRow('Breakfast')).not.toHaveTextContent(/under guide/);
 });

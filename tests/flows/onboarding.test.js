@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressRadio } from '../support/actions';
-import { getHeading, listLabels } from '../support/inspection';
+import { getHeading, listMealTargets } from '../support/inspection';
 import { renderApp } from '../support/renderApp';
 import { failStatements } from '../support/testDatabase';
 
@@ -25,12 +25,6 @@ async function openResult() {
   await pressRadio(/^3 meals \+ snack/);
   await pressButton('See my goal');
   return app;
-}
-
-function listMealTargets() {
-  return listLabels('button', /^(Breakfast|Lunch|Snack|Dinner), 0 of/).map((label) =>
-    Number(label.match(/of (\d+) g/)[1]),
-  );
 }
 
 describe('goal type', () => {
@@ -285,7 +279,7 @@ describe('Save', () => {
     expect(getHeading('Today')).toBeOnTheScreen();
   });
 
-  test('a failed write says so and keeps the answers', async () => {
+  test('a failed write shows an error and keeps the answers', async () => {
     const { connection } = await openResult();
     await fillField('Use my own goal', '160');
     failStatements(connection, /INTO dayGoals/);

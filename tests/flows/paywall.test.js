@@ -372,7 +372,7 @@ describe('opened from the banner', () => {
     expect(listBenefits()[0]).toBe('No ads');
   });
 
-  test('lands on Home without the banner after a purchase', async () => {
+  test('navigates to Home without the banner after a purchase', async () => {
     await completePurchase();
 
     expect(getTierOnHome()).toBe('premium');
@@ -396,7 +396,7 @@ describe('opened from Add preset', () => {
     ]);
   });
 
-  test('lands on the preset form after a purchase', async () => {
+  test('navigates to the preset form after a purchase', async () => {
     await completePurchase();
 
     expect(getHeading('New preset')).toBeOnTheScreen();
@@ -412,7 +412,7 @@ describe('opened from Add preset', () => {
 });
 
 describe('opened from Save as preset', () => {
-  test('lands on the prefilled preset form after a purchase', async () => {
+  test('navigates to the prefilled preset form after a purchase', async () => {
     await renderApp({
       presets: buildPresets(['Shake', 'Tuna', 'Eggs', 'Tofu']),
       entries: [buildEntry({ name: 'Skyr' })],
@@ -439,7 +439,7 @@ describe('opened from a locked month', () => {
     expect(listBenefits()[0]).toBe('Every month, meal by meal');
   });
 
-  test('lands on that month after a purchase', async () => {
+  test('navigates to that month after a purchase', async () => {
     await completePurchase();
 
     expect(listLabels('button', /72 of/)).toEqual(['Monday 30 November, 72 of 144 g, 50%']);
@@ -447,7 +447,7 @@ describe('opened from a locked month', () => {
 });
 
 describe('opened from a locked day', () => {
-  test('lands on the entries of that day after a purchase', async () => {
+  test('navigates to the entries of that day after a purchase', async () => {
     await renderApp({ entries: [buildEntry({ date: '2026-12-21', name: 'Goose' })] });
     await pressTab('Calendar');
     await pressButton('Previous month');
@@ -471,7 +471,7 @@ describe('opened from a locked range', () => {
     expect(listBenefits()[0]).toBe('3-month and 1-year trends');
   });
 
-  test('lands on that range after a purchase', async () => {
+  test('navigates to that range after a purchase', async () => {
     await completePurchase();
 
     expect(screen.getByRole('radio', { name: '3 months' })).toBeChecked();

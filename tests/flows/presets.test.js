@@ -106,7 +106,7 @@ describe('creating', () => {
     expect(listPresetNames()).toEqual(['Skyr']);
   });
 
-  test('a failed write says so and keeps the input', async () => {
+  test('a failed write shows an error and keeps the input', async () => {
     const { connection } = await openLogTab();
     await fillNewPreset({ name: 'Skyr', grams: '16' });
     failStatements(connection, /INTO presets/);

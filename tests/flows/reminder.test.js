@@ -84,7 +84,7 @@ describe('entry and goal changes', () => {
     entries: [buildEntry({ proteinG: 120 }), buildEntry({ name: 'Shake', proteinG: 30 })],
   };
 
-  test('deleting an entry at 19:30 brings today’s reminder back', async () => {
+  test('deleting an entry at 19:30 reschedules today’s reminder', async () => {
     const { notifier } = await renderWithReminder(REACHED_AT_19_30);
 
     await swipeEntry('Shake');
@@ -252,4 +252,10 @@ describe('denied permission', () => {
 
     expect(screen.getByText(DENIED_TEXT)).toBeOnTheScreen();
   });
+});
+
+test('a reminder more than an hour past due is cancelled at launch', async () => {
+  const { notifier } = await renderWithReminder({ now: `${TODAY}T21:05` });
+
+  expect(notifier.calls).toContainEqual({ method: 'cancelToday', args: [] });
 });

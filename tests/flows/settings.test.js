@@ -2,16 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { Linking, Platform, useColorScheme } from 'react-native';
 import { fillField, pressButton, pressLink, pressRadio } from '../support/actions';
 import { buildEntry, buildProfile, YESTERDAY } from '../support/builders';
+import { listMealTargets } from '../support/inspection';
 import { normalizeSpaces } from '../support/locale';
 import { renderApp } from '../support/renderApp';
+import { renderSettings } from '../support/settingsSteps';
 
 const CUSTOM_PROFILE = buildProfile({ dailyGoalG: 160, goalIsCustom: true });
-
-async function openSettings(options) {
-  const app = await renderApp(options);
-  await pressButton('Settings');
-  return app;
-}
 
 async function submitWeight(text) {
   await pressButton(/^Goal and weight/);
@@ -20,12 +16,6 @@ async function submitWeight(text) {
 }
 
 /** Returns the grams targeted at breakfast, lunch, snack and dinner on the meals card. */
-function listMealTargets() {
-  const pattern = /^(?:Breakfast|Lunch|Snack|Dinner), \d+ of (\d+) g/;
-  return screen
-    .getAllByRole('button', { name: pattern })
-    .map((row) => Number(row.props.accessibilityLabel.match(pattern)[1]));
-}
 
 describe('daily goal', () => {
   async function submitGoal(text) {
@@ -35,7 +25,7 @@ describe('daily goal', () => {
   }
 
   test.each(['20', '400'])('%s g is saved', async (text) => {
-    await openSettings();
+    await renderSettings();
 
     await submitGoal(text);
 
@@ -43,7 +33,7 @@ describe('daily goal', () => {
   });
 
   test.each(['19', '401', '160.5', ''])('"%s" is rejected at the field', async (text) => {
-    await openSettings();
+    await renderSettings();
 
     await submitGoal(text);
 
@@ -51,7 +41,7 @@ describe('daily goal', () => {
   });
 
   test('a custom goal goes back to the computed one', async () => {
-    await openSettings({ profile: CUSTOM_PROFILE });
+    await renderSettings({ profile: CUSTOM_PROFILE });
     await pressButton('Daily goal, 160 g');
 
     await pressButton('Use 144 g');
@@ -62,7 +52,7 @@ describe('daily goal', () => {
 
 describe('weight with a computed goal', () => {
   beforeEach(async () => {
-    await openSettings({ entries: [buildEntry({ date: YESTERDAY, proteinG: 32 })] });
+    await renderSettings({ entries: [buildEntry({ date: YESTERDAY, proteinG: 32 })] });
     await submitWeight('82');
   });
 
@@ -101,7 +91,7 @@ describe('weight with a custom goal', () => {
     ['Keep 160 g', 'of 160 g'],
     ['Use 148 g', 'of 148 g'],
   ])('"%s" shows "%s" on Home, with the guide of the new weight', async (choice, goalText) => {
-    await openSettings({ profile: CUSTOM_PROFILE });
+    await renderSettings({ profile: CUSTOM_PROFILE });
     await submitWeight('82');
 
     await pressButton(choice);
@@ -113,7 +103,7 @@ describe('weight with a custom goal', () => {
 });
 
 test('changing the goal type to "Lose fat" gives 160 g and no guide', async () => {
-  await openSettings();
+  await renderSettings();
   await pressButton(/^Goal and weight/);
 
   await pressRadio(/^Lose fat/);
@@ -127,7 +117,7 @@ test('changing the goal type to "Lose fat" gives 160 g and no guide', async () =
 
 describe('meal split', () => {
   beforeEach(async () => {
-    await openSettings();
+    await renderSettings();
     await pressButton(/^Meal split/);
   });
 
@@ -163,7 +153,7 @@ describe('meal split', () => {
 
 describe('units', () => {
   test('pounds show 80 kg as 176.4 lb and keep the goal', async () => {
-    await openSettings();
+    await renderSettings();
     await pressButton('Units, Kilograms');
 
     await pressRadio('Pounds');
@@ -174,7 +164,7 @@ describe('units', () => {
   });
 
   test('233 lb survives a switch to kg and back, and a relaunch', async () => {
-    const { relaunchApp } = await openSettings({ profile: buildProfile({ unit: 'lb' }) });
+    const { relaunchApp } = await renderSettings({ profile: buildProfile({ unit: 'lb' }) });
     await submitWeight('233');
     await pressButton('Use 190 g');
 
@@ -201,7 +191,7 @@ describe('appearance', () => {
     '$choice on a $phoneScheme phone gives $color text',
     async ({ choice, phoneScheme, color }) => {
       useColorScheme.mockReturnValue(phoneScheme);
-      await openSettings();
+      await renderSettings();
       await pressButton('Appearance, System');
 
       await pressRadio(choice);
@@ -213,11 +203,13 @@ describe('appearance', () => {
 
 describe('Sources', () => {
   function listReferenceValues() {
-    return screen.getAllByText(/^\d.* (g\/kg|kcal|kJ)$/).map((text) => text.props.children);
+    return screen
+      .getAllByText(/^\d.* (g\/kg|kcal|kJ)$/)
+      .map((text) => normalizeSpaces(text.props.children));
   }
 
   test('lists the values that the rules use', async () => {
-    await openSettings();
+    await renderSettings();
 
     await pressButton('Sources');
 
@@ -234,7 +226,7 @@ describe('Sources', () => {
   });
 
   test('shows factors per lb to a user of pounds', async () => {
-    await openSettings({ profile: buildProfile({ unit: 'lb' }) });
+    await renderSettings({ profile: buildProfile({ unit: 'lb' }) });
 
     await pressButton('Sources');
 
@@ -242,7 +234,7 @@ describe('Sources', () => {
   });
 
   test('a link opens its source', async () => {
-    await openSettings();
+    await renderSettings();
     await pressButton('Sources');
 
     await pressLink('Read the source, Per-meal guide');
@@ -251,7 +243,7 @@ describe('Sources', () => {
   });
 
   test('a link that fails to open says so', async () => {
-    await openSettings();
+    await renderSettings();
     await pressButton('Sources');
     Linking.openURL.mockRejectedValueOnce(new Error('No handler for the URL'));
 
@@ -273,7 +265,7 @@ test.each([
   ['Disclaimer', /for healthy adults, not medical advice/],
   ['Privacy', /no account and no server/],
 ])('%s opens its page', async (name, text) => {
-  await openSettings();
+  await renderSettings();
 
   await pressButton(name);
 
@@ -282,7 +274,7 @@ test.each([
 
 describe('purchases', () => {
   test('"Restore purchases" activates a purchase made on another phone', async () => {
-    const { billing } = await openSettings();
+    const { billing } = await renderSettings();
     await billing.grantProduct('lifetime');
 
     await pressButton('Restore purchases');
@@ -291,7 +283,7 @@ describe('purchases', () => {
   });
 
   test('"Restore purchases" says when there is nothing to restore', async () => {
-    await openSettings();
+    await renderSettings();
 
     await pressButton('Restore purchases');
 
@@ -299,7 +291,7 @@ describe('purchases', () => {
   });
 
   test('an unreachable store is reported and Premium stays', async () => {
-    const { billing } = await openSettings({ ownedProduct: 'yearly' });
+    const { billing } = await renderSettings({ ownedProduct: 'yearly' });
     billing.mode = 'fail';
 
     await pressButton('Restore purchases');
@@ -309,7 +301,7 @@ describe('purchases', () => {
   });
 
   test('"Manage subscription" opens the store of the platform', async () => {
-    await openSettings({ ownedProduct: 'yearly' });
+    await renderSettings({ ownedProduct: 'yearly' });
 
     await pressLink('Manage subscription');
 
@@ -322,7 +314,7 @@ describe('purchases', () => {
   });
 
   test('a free user has no "Manage subscription" link', async () => {
-    await openSettings();
+    await renderSettings();
 
     expect(screen.queryByRole('link', { name: 'Manage subscription' })).not.toBeOnTheScreen();
   });

@@ -13,6 +13,7 @@ import {
 import { consumeScans, searchFoods } from '../support/foodSteps';
 import { listPendingNotifications } from '../support/notifications';
 import { renderApp } from '../support/renderApp';
+import { renderSettings } from '../support/settingsSteps';
 import { dumpTables } from '../support/tables';
 import { failStatements, openSeededConnection } from '../support/testDatabase';
 
@@ -32,17 +33,15 @@ const BACKUP = {
   }),
 };
 
-function serializeBackup(fields) {
+function buildBackupText(fields) {
   return JSON.stringify({ ...BACKUP, ...fields });
 }
 
-async function openSettings(options) {
-  const app = await renderApp({ ...PHONE_DATA, ...options });
-  await pressButton('Settings');
-  return app;
+function openSettings(options) {
+  return renderSettings({ ...PHONE_DATA, ...options });
 }
 
-async function pickBackup(fileService, text = serializeBackup()) {
+async function pickBackup(fileService, text = buildBackupText()) {
   fileService.nextPickedText = text;
   await pressButton('Restore from a backup');
 }
@@ -154,7 +153,7 @@ describe('restore from Settings', () => {
     const { fileService } = await openSettings();
     const preferences = { ...BACKUP.preferences, premium: true, premiumSource: 'lifetime' };
 
-    await restoreBackup(fileService, serializeBackup({ preferences }));
+    await restoreBackup(fileService, buildBackupText({ preferences }));
 
     expect(screen.getByText('Try Premium')).toBeOnTheScreen();
   });
@@ -183,7 +182,7 @@ describe('restore from Settings', () => {
     const { fileService } = await openSettings();
     const presets = [0, 1, 2, 3, 4].map((sortIndex) => buildPreset({ name: 'Bar', sortIndex }));
 
-    await restoreBackup(fileService, serializeBackup({ presets }));
+    await restoreBackup(fileService, buildBackupText({ presets }));
 
     await pressButton('Back');
     await pressTab('Log');
@@ -192,19 +191,19 @@ describe('restore from Settings', () => {
   });
 
   test.each([
-    { kind: 'a truncated file', text: serializeBackup().slice(0, -40), message: /cut short/ },
+    { kind: 'a truncated file', text: buildBackupText().slice(0, -40), message: /cut short/ },
     { kind: 'an empty file', text: '', message: /cut short/ },
     { kind: 'foreign JSON', text: '{"entries":[]}', message: /isn’t an Aminote backup/ },
     { kind: 'a CSV file', text: 'Date,Time,Meal', message: /isn’t an Aminote backup/ },
-    { kind: 'a newer version', text: serializeBackup({ version: 2 }), message: /newer version/ },
+    { kind: 'a newer version', text: buildBackupText({ version: 2 }), message: /newer version/ },
     {
       kind: 'an entry of 301 g',
-      text: serializeBackup({ entries: [buildEntry({ proteinG: 301 })] }),
+      text: buildBackupText({ entries: [buildEntry({ proteinG: 301 })] }),
       message: /out of range at entries\.0\.proteinG/,
     },
     {
       kind: 'a duplicate entry',
-      text: serializeBackup({ entries: [...BACKUP.entries, ...BACKUP.entries] }),
+      text: buildBackupText({ entries: [...BACKUP.entries, ...BACKUP.entries] }),
       message: /appears twice/,
     },
     { kind: 'a file of 27 MB', sizeBytes: 27_000_000, message: /larger than 25 MB/ },

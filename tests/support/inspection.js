@@ -9,6 +9,11 @@ export function listLabels(role, name) {
     .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
 }
 
+export function listMealTargets() {
+  const pattern = /^(?:Breakfast|Lunch|Snack|Dinner), \d+ of (\d+) g/;
+  return listLabels('button', pattern).map((label) => Number(label.match(pattern)[1]));
+}
+
 export function getHeading(name) {
   return screen.getByRole('heading', { name });
 }

@@ -9,11 +9,11 @@ import { useIsNarrow } from '../../hooks/useScreenSize';
 import { formatGrams, formatPercent, joinList } from '../../i18n/format';
 import { clampToRange } from '../../utils/range';
 import AppText from '../ui/AppText';
-import FieldError from '../ui/FieldError';
 import IconButton from '../ui/IconButton';
 import ListGroup from '../ui/ListGroup';
 import ListRow from '../ui/ListRow';
 import Row from '../ui/Row';
+import StatusMessage from '../ui/StatusMessage';
 
 const STEP_POINTS = 5;
 
@@ -75,7 +75,7 @@ export default function SplitField({ goalG }) {
         ))}
       </ListGroup>
       {excess !== 0 && (
-        <FieldError
+        <StatusMessage
           isCentered
           message={
             excess > 0

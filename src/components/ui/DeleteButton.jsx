@@ -6,7 +6,7 @@ import DeleteDialog from './DeleteDialog';
 /** Asks with `title` and `message` before it calls `onDelete`. */
 export default function DeleteButton(dialogProps) {
   const { t } = useTranslation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   return (
     <>
@@ -14,9 +14,9 @@ export default function DeleteButton(dialogProps) {
         variant="secondaryDanger"
         icon="trash-outline"
         label={t('common.delete')}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsDialogOpen(true)}
       />
-      {isAsking && <DeleteDialog {...dialogProps} onClose={() => setIsAsking(false)} />}
+      {isDialogOpen && <DeleteDialog {...dialogProps} onClose={() => setIsDialogOpen(false)} />}
     </>
   );
 }

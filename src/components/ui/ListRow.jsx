@@ -6,7 +6,7 @@ import IconTile from './IconTile';
 import PressableScale from './PressableScale';
 
 /**
- * With `onPress` the row is a control. When the text is large, the icon gives up its room and
+ * With `onPress` the row is a control. When the text is large, `icon` is hidden and
  * `detail` moves under the title; `accessory` stays at the end. `isTruncated` is for users' text.
  */
 export default function ListRow({

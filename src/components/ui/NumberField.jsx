@@ -5,8 +5,8 @@ import { useSelectAllOnFocus } from '../../hooks/useSelectAllOnFocus';
 import { formatNumber } from '../../i18n/format';
 import AppText from './AppText';
 import AppTextInput from './AppTextInput';
-import FieldError from './FieldError';
 import Row from './Row';
+import StatusMessage from './StatusMessage';
 
 /** A large centred number input. `error` takes the place of `caption`. */
 export default function NumberField({
@@ -15,12 +15,11 @@ export default function NumberField({
   unit,
   caption,
   error,
-  onChangeText,
   variant = 'display',
   ...inputProps
 }) {
   const { colors } = useTheme();
-  const textProps = useSelectAllOnFocus(value, onChangeText);
+  const selectionProps = useSelectAllOnFocus(value);
   const placeholder = formatNumber(0);
 
   return (
@@ -40,7 +39,8 @@ export default function NumberField({
               placeholderTextColor={colors.neutralBar}
               inputMode="decimal"
               style={styles.input}
-              {...textProps}
+              value={value}
+              {...selectionProps}
               {...inputProps}
             />
           </View>
@@ -57,7 +57,7 @@ export default function NumberField({
           </AppText>
         )}
       </Row>
-      <FieldError message={error} isCentered />
+      <StatusMessage message={error} isCentered />
       {!error && caption && (
         <AppText variant="secondary" color="textSecondary" isCentered>
           {caption}
@@ -70,7 +70,7 @@ export default function NumberField({
 const styles = StyleSheet.create({
   field: { alignItems: 'center' },
   row: { alignItems: 'baseline' },
-  // The padding gives the next digit room before the layout catches up, and widens the touch target.
+  // The padding gives the next digit room until the next layout pass, and widens the touch target.
   number: { flexShrink: 1, paddingHorizontal: SPACING.xxxl, marginHorizontal: -SPACING.xxxl },
   sizer: { opacity: 0 },
   input: { flex: 1, textAlign: 'center' },

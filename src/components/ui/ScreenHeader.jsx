@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from '../../constants/layout';
-import { useIsNarrow } from '../../hooks/useScreenSize';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -12,7 +11,6 @@ import Row from './Row';
 export default function ScreenHeader({ title, isModal = false, onClose, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrow();
   const hasTwoActions = Children.toArray(children).length > 1;
 
   return (
@@ -23,14 +21,12 @@ export default function ScreenHeader({ title, isModal = false, onClose, children
         onPress={onClose ?? navigation.goBack}
       />
       {title && (
-        <AppText
-          role="heading"
-          variant="heading"
-          isCentered
-          style={[styles.title, hasTwoActions && !isNarrow && styles.balancedTitle]}
-        >
-          {title}
-        </AppText>
+        <View style={styles.titleArea}>
+          {hasTwoActions && <View style={styles.spacer} />}
+          <AppText role="heading" variant="heading" isCentered>
+            {title}
+          </AppText>
+        </View>
       )}
       <Row style={styles.actions}>{children}</Row>
     </Row>
@@ -43,7 +39,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: SPACING.sm,
   },
-  title: { flex: 1 },
-  balancedTitle: { marginStart: MIN_TOUCH_SIZE + SPACING.sm },
+  titleArea: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  // Offsets the second action to centre the title, using only width that the title does not need.
+  spacer: { flex: 1, maxWidth: MIN_TOUCH_SIZE + SPACING.sm },
   actions: { minWidth: MIN_TOUCH_SIZE, flexShrink: 1 },
 });

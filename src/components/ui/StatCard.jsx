@@ -24,7 +24,7 @@ export default function StatCard({
     >
       <IconTile icon={icon} tone={tone} />
       <View style={styles.text}>
-        <Quantity variant="figure" value={value} unit={suffix} />
+        <Quantity variant={value.length > 8 ? 'heading' : 'figure'} value={value} unit={suffix} />
         <AppText variant="caption" color="textSecondary">
           {label}
         </AppText>

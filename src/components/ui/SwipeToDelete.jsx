@@ -31,9 +31,9 @@ export default function SwipeToDelete({ onDelete, renderRow }) {
     );
   }
 
+  // A phone ignores `dir` and mirrors through I18nManager; the attribute serves the browser preview.
   return (
     <View dir="ltr">
-      {' '}
       <ReanimatedSwipeable
         ref={swipeableRef}
         renderLeftActions={direction === 'rtl' ? renderAction : undefined}

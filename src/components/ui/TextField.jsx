@@ -4,8 +4,8 @@ import { RADIUS, SPACING } from '../../constants/layout';
 import { useThemedStyles } from '../../context/ThemeContext';
 import AppText from './AppText';
 import AppTextInput from './AppTextInput';
-import FieldError from './FieldError';
 import Row from './Row';
+import StatusMessage from './StatusMessage';
 
 /** With `isLabelHidden`, the label serves as the placeholder. */
 export default function TextField({
@@ -52,7 +52,7 @@ export default function TextField({
         {unit && <AppText color="textSecondary">{unit}</AppText>}
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </Row>
-      <FieldError message={error} style={styles.inset} />
+      <StatusMessage message={error} style={styles.inset} />
     </View>
   );
 }

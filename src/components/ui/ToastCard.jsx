@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SHADOWS } from '../../constants/colors';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '../../constants/layout';
 import { useThemedStyles } from '../../context/ThemeContext';
-import { hideToast, showToast } from '../../hooks/toast';
+import { hideToast, showToast } from '../../utils/toast';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
@@ -20,7 +20,7 @@ export default function ToastCard({ title, detail, isError, onUndo }) {
     }
   }
 
-  // The toast's swipe would cancel a press on Undo after two points of movement.
+  // Undo is not `cancelable`: the swipe gesture would cancel it after two points of movement.
   return (
     <Row gap="md" style={styles.toast}>
       {isError && <Icon name="alert-circle" size={24} color="warningBar" />}

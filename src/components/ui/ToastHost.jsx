@@ -7,7 +7,7 @@ import { SPACING, TAB_BAR_HEIGHT } from '../../constants/layout';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import ToastCard from './ToastCard';
 
-// A hidden toast renders nothing, so that its Undo is out of a screen reader's reach too.
+// A hidden toast renders nothing, so that its Undo is absent from the accessibility tree.
 const TOAST_CONFIG = {
   app: ({ isVisible, text1, text2, props }) =>
     isVisible && <ToastCard title={text1} detail={text2} {...props} />,

@@ -21,10 +21,10 @@ export function useMonthSwipe(onShift) {
     .activeOffsetX(ACTIVATION_RANGE)
     .failOffsetY(ACTIVATION_RANGE)
     .onUpdate(({ translationX }) => offset.set(translationX / DRAG_RESISTANCE))
-    .onEnd(({ translationX }) => {
+    .onEnd(({ translationX }, isCompleted) => {
       // Deferred, so that `isSwiping` still holds for the press that follows the release.
       setTimeout(() => offset.set(withTiming(0)));
-      if (Math.abs(translationX) >= SHIFT_DISTANCE) {
+      if (isCompleted && Math.abs(translationX) >= SHIFT_DISTANCE) {
         onShift(Math.sign(direction === 'rtl' ? translationX : -translationX));
       }
     });

@@ -1,21 +1,19 @@
-import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { toDateKey, toTimeKey } from '../../utils/dates';
 import AddEntryForm from './components/AddEntryForm';
 import { useEntryForm } from './useEntryForm';
 
-/** Route params: an optional `date`, `time` and `meal`. */
+/** Route params: an optional `date`, `time`, `meal` and `name`. */
 export default function AddEntryScreen({ route }) {
-  const [openedAt] = useState(() => new Date());
-  const form = useEntryForm({
-    date: toDateKey(openedAt),
-    time: toTimeKey(openedAt),
-    ...route.params,
-  });
+  const form = useEntryForm(route.params);
 
+  // These methods are stable, so a change of the form's state re-renders only the fields.
   return (
     <FormProvider {...form}>
-      <AddEntryForm getValues={form.getValues} handleSubmit={form.handleSubmit} />
+      <AddEntryForm
+        getValues={form.getValues}
+        handleSubmit={form.handleSubmit}
+        trigger={form.trigger}
+      />
     </FormProvider>
   );
 }

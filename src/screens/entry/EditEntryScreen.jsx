@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import ButtonRow from '../../components/ui/ButtonRow';
 import FormScreen from '../../components/ui/FormScreen';
+import { parseProtein } from '../../domain/entry';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDeleteEntry, useUpdateEntry } from '../../hooks/useEntryEditing';
 import { useCanAddPreset, useOpenNewPreset } from '../../hooks/usePresets';
+import { formatInputNumber } from '../../i18n/format';
 import EntryDetailFields from './components/EntryDetailFields';
 import ProteinField from './components/ProteinField';
 import { parseEntryForm, useEntryForm } from './useEntryForm';
@@ -31,8 +33,17 @@ export default function EditEntryScreen({ route }) {
     }
   }
 
+  // Protein that was edited by hand no longer describes an amount of food.
+  function handleProteinChange(text) {
+    const isUnchanged = parseProtein(text) === entry.proteinG;
+    form.setValue('foodAmount', formatInputNumber(isUnchanged ? entry.foodAmountG : null), {
+      shouldValidate: true,
+    });
+  }
+
   function handleSaveAsPreset(values) {
-    openNewPreset({ ...parseEntryForm(values).portion, defaultMeal: values.meal });
+    const { name, proteinG } = parseEntryForm(values).portion;
+    openNewPreset({ name, proteinG, defaultMeal: values.meal });
   }
 
   return (
@@ -43,7 +54,7 @@ export default function EditEntryScreen({ route }) {
       guard={guard}
       onSubmit={handleSave}
     >
-      <ProteinField editedEntry={entry} />
+      <ProteinField editedEntry={entry} onChangeText={handleProteinChange} />
       <EntryDetailFields editedEntry={entry} />
       <ButtonRow
         isSmall

@@ -41,11 +41,16 @@ export default function FoodFormScreen({ navigation, route }) {
 
   async function handleSave(values) {
     const savedFood = await saveFood(applyFormValues(food, values));
-    if (savedFood && opensFood) {
-      guard.releaseGuard();
+    if (!savedFood) {
+      return;
+    }
+    guard.releaseGuard();
+    if (opensFood) {
       replaceWithFood(savedFood);
-    } else if (savedFood) {
-      guard.closeScreen();
+    } else if (isNew) {
+      navigation.goBack();
+    } else {
+      navigation.popTo('FoodDetail', { food: savedFood }, { merge: true });
     }
   }
 

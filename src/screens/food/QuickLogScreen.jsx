@@ -1,7 +1,5 @@
-import { useEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useThemedStyles } from '../../context/ThemeContext';
-import { hideToast } from '../../hooks/toast';
 import { useFoodRecord } from '../../hooks/useFoods';
 import QuickLogPanel from './components/QuickLogPanel';
 
@@ -10,9 +8,6 @@ export default function QuickLogScreen({ navigation, route }) {
   const { food, isFromSearch } = route.params;
   const styles = useThemedStyles(createStyles);
   const record = useFoodRecord(food);
-
-  // The toast of the previous food would cover the panel.
-  useEffect(hideToast, []);
 
   function handleLogged() {
     if (isFromSearch) {

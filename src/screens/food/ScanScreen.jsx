@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
@@ -7,7 +7,7 @@ import ScreenHeader from '../../components/ui/ScreenHeader';
 import { useServices } from '../../context/ServicesContext';
 import { ThemeProvider } from '../../context/ThemeContext';
 import { useIsForeground } from '../../hooks/useAppState';
-import { useScanRoute } from '../../hooks/useScans';
+import { getScanPaywallParams, useScansLeft } from '../../hooks/useScans';
 import BarcodeEntryPanel from './components/BarcodeEntryPanel';
 import CameraNotice from './components/CameraNotice';
 import LookupPanel from './components/LookupPanel';
@@ -30,16 +30,14 @@ export default function ScanScreen({ navigation }) {
     { label: t('scan.typeCode'), icon: 'keypad-outline', onPress: () => setIsTyping(true) },
     { label: t('search.title'), icon: 'search', onPress: switchToSearch },
   ];
-  const scanRoute = useScanRoute()(flowParams);
-  // The lookup that uses the last scan still opens its food.
-  const isLocked = scanRoute.name === 'Paywall' && barcode === null;
-  const openPaywall = useEffectEvent(() => navigation.replace(scanRoute.name, scanRoute.params));
+  // Premium can lapse while the camera is open. The lookup that uses the last scan still completes.
+  const isLocked = useScansLeft() === 0 && barcode === null;
 
   useEffect(() => {
     if (isLocked) {
-      openPaywall();
+      navigation.replace('Paywall', getScanPaywallParams(flowParams));
     }
-  }, [isLocked]);
+  }, [isLocked, navigation, flowParams]);
 
   function handleBarcodeScanned(code) {
     // The camera reports a barcode on every frame; the first one holds until the user scans again.

@@ -8,6 +8,7 @@ import { useFoodNavigation } from './useFoodNavigation';
 
 /** A new `loggedAt` route param starts the search again, with an empty and focused field. */
 export default function SearchScreen({ route }) {
+  const { query = '', loggedAt } = route.params ?? {};
   const { t } = useTranslation();
   const { flowParams } = useFoodNavigation();
   const openScan = useOpenScan();
@@ -21,7 +22,7 @@ export default function SearchScreen({ route }) {
           onPress={() => openScan(flowParams)}
         />
       </ScreenHeader>
-      <FoodSearch key={route.params?.loggedAt} />
+      <FoodSearch key={loggedAt} initialText={loggedAt ? '' : query} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { describeNumberError } from '../../components/fieldValidators';
+import { validateNumber } from '../../components/fieldValidators';
 import {
   FOOD_AMOUNT_RANGE,
   KCAL_PER_100G_RANGE,
@@ -10,7 +10,6 @@ import { createFood } from '../../domain/food';
 import { parseName } from '../../domain/name';
 import { formatInputNumber } from '../../i18n/format';
 import { parseDecimal } from '../../utils/decimal';
-import { isInRange } from '../../utils/range';
 
 export function createFormValues(food) {
   return {
@@ -55,8 +54,4 @@ export function validateEnergy(text, { protein }) {
   }
   const nutrients = { proteinPer100g: parseDecimal(protein), kcalPer100g: parseDecimal(text) };
   return isEnergyPlausible(nutrients) || t('validation.energyTooLow');
-}
-
-function validateNumber(text, range, unit) {
-  return isInRange(parseDecimal(text), range) || describeNumberError(text, range, unit);
 }

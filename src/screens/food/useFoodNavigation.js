@@ -34,7 +34,7 @@ export function useFoodNavigation() {
           navigation.replace('Search', { destination, comparedFood });
         }
       },
-      /** Returns to the tab or the day from which the user set out to log. */
+      /** Pops to the last route in LOGGING_ORIGINS. */
       finishLogging() {
         const { routes } = navigation.getState();
         const originIndex = routes.findLastIndex(({ name }) => LOGGING_ORIGINS.includes(name));

@@ -2,11 +2,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { describeNumberError } from '../../components/fieldValidators';
 import { ENTRY_PROTEIN_G_RANGE, FOOD_AMOUNT_RANGE } from '../../constants/ranges';
+import { useToday } from '../../context/StoreContext';
 import { computePortionProtein } from '../../domain/food';
 import { findPortionError, parseFoodAmount } from '../../domain/portion';
 import { useDefaultMeal } from '../../hooks/useDefaultMeal';
 import { useLogFood } from '../../hooks/useFoods';
-import { formatInputNumber } from '../../i18n/format';
+import { formatDateUnlessToday, formatInputNumber } from '../../i18n/format';
 import { useFoodNavigation } from './useFoodNavigation';
 
 /** The form for logging an amount of `food`. `initialAmount` is `{ mode, value }`. */
@@ -14,6 +15,7 @@ export function usePortionForm({ food, initialAmount, onLogged }) {
   const { t } = useTranslation();
   const { destination } = useFoodNavigation().flowParams;
   const defaultMeal = useDefaultMeal(destination?.time);
+  const today = useToday();
   const logFood = useLogFood();
   const form = useForm({
     defaultValues: {
@@ -45,6 +47,7 @@ export function usePortionForm({ food, initialAmount, onLogged }) {
   return {
     form,
     validateAmount,
+    dateLabel: formatDateUnlessToday(destination?.date, today),
     mealPickerProps: { value: meal, onChange: (value) => form.setValue('meal', value) },
     logButtonProps: {
       label: isValid

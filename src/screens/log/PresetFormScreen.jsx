@@ -9,12 +9,12 @@ import NumberField from '../../components/ui/NumberField';
 import SectionHeader from '../../components/ui/SectionHeader';
 import { parseProtein } from '../../domain/entry';
 import { parseName } from '../../domain/name';
-import { showToast } from '../../hooks/toast';
 import { useDefaultMeal } from '../../hooks/useDefaultMeal';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useCanAddPreset, usePresetEditing } from '../../hooks/usePresets';
 import { describeProtein } from '../../i18n/foods';
 import { formatInputNumber } from '../../i18n/format';
+import { showToast } from '../../utils/toast';
 
 /** Route params: an optional `preset`, which is a draft when it has no id. */
 export default function PresetFormScreen({ navigation, route }) {

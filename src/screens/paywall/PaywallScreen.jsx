@@ -4,7 +4,7 @@ import { ThemeProvider } from '../../context/ThemeContext';
 import PaywallOffer from './components/PaywallOffer';
 import PaywallSuccess from './components/PaywallSuccess';
 
-/** Route params: `benefit`, listed first, and `nextRoute`, the locked screen to land on afterwards. */
+/** Route params: `benefit`, listed first, and `nextRoute`, the screen to open after a purchase. */
 export default function PaywallScreen({ navigation, route }) {
   const { benefit, nextRoute } = route.params ?? {};
   const { premium, premiumSource } = useSettings();

@@ -3,7 +3,8 @@ import LANGUAGES from '../../constants/languages.json';
 import { WEIGHT_UNITS } from '../../constants/nutrition';
 import { COLOR_SCHEMES } from '../../constants/settings';
 import { useProfile, useSettings } from '../../context/StoreContext';
-import { useSaveProfile, useUpdateSettings } from '../../hooks/useProfileEditing';
+import { useSaveProfile } from '../../hooks/useProfileEditing';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 
 /** Returns the single-choice settings, each `{ name, icon, title, options, value, onChange }`. */
 export function usePreferences() {

@@ -1,5 +1,5 @@
 import { decode } from 'html-entities';
-import { KJ_PER_KCAL } from '../../constants/nutrition';
+import { KJ_PER_KCAL, LABEL_AMOUNT_G } from '../../constants/nutrition';
 import { FOOD_AMOUNT_RANGE, MAX_NAME_LENGTH, PROTEIN_PER_100G_RANGE } from '../../constants/ranges';
 import { normalizeBarcode } from '../../domain/barcode';
 import { isEnergyPlausible } from '../../domain/density';
@@ -76,7 +76,7 @@ function readBasis(nutriments, { suffix, scale = 1, isPrepared = false }) {
 function selectBasis(nutriments, servingG) {
   const bases = [
     { suffix: '100g' },
-    ...(servingG === null ? [] : [{ suffix: 'serving', scale: 100 / servingG }]),
+    ...(servingG === null ? [] : [{ suffix: 'serving', scale: LABEL_AMOUNT_G / servingG }]),
     { suffix: 'prepared_100g', isPrepared: true },
   ].map((options) => readBasis(nutriments, options));
   return bases.find(({ proteinG }) => proteinG !== null) ?? bases[0];

@@ -2,11 +2,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/ui/Button';
 import { parseProtein } from '../../../domain/entry';
-import { useSelectedMeal } from '../useSelectedMeal';
+import { useDestination } from '../useDestination';
 
 export default function AddButton({ onPress }) {
   const { t } = useTranslation();
-  const meal = useSelectedMeal();
+  const { meal } = useDestination();
   const protein = useWatch({ name: 'protein' });
   const grams = parseProtein(protein);
 

@@ -9,14 +9,14 @@ import ScrollScreen from '../../../components/ui/ScrollScreen';
 import { useAddEntries } from '../../../hooks/useAddEntries';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useLogPreset, usePresets } from '../../../hooks/usePresets';
-import { useScanRoute } from '../../../hooks/useScans';
+import { useOpenScan } from '../../../hooks/useScans';
 import { parseEntryForm } from '../useEntryForm';
 import AddButton from './AddButton';
 import EntryDetailFields from './EntryDetailFields';
 import ProteinField from './ProteinField';
 import RecentPortions from './RecentPortions';
 
-function AddEntryForm({ getValues, handleSubmit }) {
+function AddEntryForm({ getValues, handleSubmit, trigger }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   // The grams field renders first, so that the screen and the keyboard open without waiting.
@@ -25,7 +25,7 @@ function AddEntryForm({ getValues, handleSubmit }) {
   const presets = usePresets() ?? [];
   const logPortions = useAddEntries();
   const logPreset = useLogPreset();
-  const getScanRoute = useScanRoute();
+  const openScan = useOpenScan();
   const getDestination = () => parseEntryForm(getValues()).destination;
 
   async function handleAdd(values) {
@@ -35,28 +35,37 @@ function AddEntryForm({ getValues, handleSubmit }) {
     }
   }
 
-  async function handleLogPortions(portions) {
-    if (await logPortions(portions, getDestination())) {
-      navigation.goBack();
+  async function runQuickAction(action) {
+    const { protein, name } = getValues();
+    // With typed text in the form, the screen stays open so that the text can be logged too.
+    if ((await trigger('date')) && (await action(getDestination())) && protein + name === '') {
+      guard.closeScreen();
     }
   }
 
-  async function handleLogPreset(preset) {
-    if (await logPreset(preset, getDestination())) {
-      navigation.goBack();
+  function handleLogPortions(portions) {
+    return runQuickAction((destination) => logPortions(portions, destination));
+  }
+
+  function handleLogPreset(preset) {
+    return runQuickAction((destination) => logPreset(preset, destination));
+  }
+
+  async function handleSearch() {
+    const { protein, name } = getValues();
+    if (!(await trigger('date'))) {
+      return;
     }
+    // A typed name becomes the query, so only typed grams would be lost.
+    if (protein === '') {
+      guard.releaseGuard();
+    }
+    navigation.replace('Search', { destination: getDestination(), query: name });
   }
 
-  function handleSearch() {
-    navigation.replace('Search', { destination: getDestination() });
-  }
-
-  function handleScan() {
-    const { name, params } = getScanRoute({ destination: getDestination() });
-    if (name === 'Paywall') {
-      navigation.navigate(name, params);
-    } else {
-      navigation.replace(name, params);
+  async function handleScan() {
+    if (await trigger('date')) {
+      openScan({ destination: getDestination() }, { replacesScreen: true });
     }
   }
 

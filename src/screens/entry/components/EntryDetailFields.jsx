@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { validateOptionalName } from '../../../components/fieldValidators';
 import MealPicker from '../../../components/MealPicker';
 import FormField from '../../../components/ui/FormField';
-import { useSelectedMeal } from '../useSelectedMeal';
+import { useDestination } from '../useDestination';
 import DateTimeFields from './DateTimeFields';
+import FoodAmountField from './FoodAmountField';
 
 export default function EntryDetailFields({ editedEntry }) {
   const { t } = useTranslation();
   const { setValue } = useFormContext();
-  const meal = useSelectedMeal();
+  const { meal } = useDestination();
 
   return (
     <>
@@ -20,6 +21,7 @@ export default function EntryDetailFields({ editedEntry }) {
         isLabelHidden
         enterKeyHint="done"
       />
+      {editedEntry?.foodId && <FoodAmountField foodId={editedEntry.foodId} />}
       <MealPicker
         value={meal}
         onChange={(value) => setValue('meal', value, { shouldDirty: true })}

@@ -7,12 +7,13 @@ import { computeShortfall, sumProtein } from '../../../domain/dayProgress';
 import { parseProtein } from '../../../domain/entry';
 import { useDay } from '../../../hooks/useHistory';
 import { joinDetails } from '../../../i18n/format';
+import { useDestination } from '../useDestination';
 
-/** The grams field, with a preview of where the entry leaves its day. */
-export default function ProteinField({ editedEntry }) {
+/** The grams field, with a preview of the day's remaining grams. */
+export default function ProteinField({ editedEntry, onChangeText }) {
   const { t } = useTranslation();
-  const [protein, date] = useWatch({ name: ['protein', 'date'] });
-  const day = useDay(date);
+  const protein = useWatch({ name: 'protein' });
+  const day = useDay(useDestination().date);
   const proteinG = parseProtein(protein);
 
   function describeOutcome() {
@@ -27,6 +28,7 @@ export default function ProteinField({ editedEntry }) {
       validate={validateProtein}
       component={NumberField}
       autoFocus
+      onChangeText={onChangeText}
       label={t('entry.proteinLabel')}
       unit={t('units.g')}
       caption={joinDetails(t('entry.ofProtein'), day && proteinG && describeOutcome())}

@@ -1,20 +1,18 @@
 import { useDeferredValue } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useIsPremium, useToday } from '../../../context/StoreContext';
 import { canViewMeals } from '../../../domain/freeTierLimits';
 import { useDay } from '../../../hooks/useHistory';
 import { useRecentPortions } from '../../../hooks/useRecentPortions';
 import { shiftDays } from '../../../utils/dates';
-import { useSelectedMeal } from '../useSelectedMeal';
+import { useDestination } from '../useDestination';
 import RecentList from './RecentList';
 
 /** `onSelect` receives the portions to log. */
 export default function RecentPortions({ onSelect }) {
   const today = useToday();
-  const entryDate = useWatch({ name: 'date' });
+  const { date: entryDate, meal } = useDestination();
   const date = shiftDays(entryDate, -1);
   const isVisible = canViewMeals({ isPremium: useIsPremium(), date, today });
-  const meal = useSelectedMeal();
   // Deferred, so that rendering the rows never delays the first keystroke.
   const previousDay = useDeferredValue(useDay(date));
   const portions = useDeferredValue(useRecentPortions());

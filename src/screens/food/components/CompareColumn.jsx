@@ -11,7 +11,7 @@ import { VERDICT_TONES } from '../../../constants/appearance';
 import { SPACING } from '../../../constants/layout';
 import { computeDensity, getVerdict } from '../../../domain/density';
 import { describeFoodOrigin } from '../../../i18n/foods';
-import { DENSITY_SCALE_MAX, listFoodFigures } from '../foodFigures';
+import { DENSITY_SCALE_MAX, listFoodMetrics } from '../foodMetrics';
 import DensityValue from './DensityValue';
 
 /** `hasBadgeRow` keeps room for the "Denser" badge in both columns, so that their names align. */
@@ -45,7 +45,7 @@ export default function CompareColumn({ food, isDenser, hasBadgeRow }) {
       <View style={styles.badgeRow}>
         <VerdictBadge verdict={verdict} />
       </View>
-      {listFoodFigures(food).map(({ label, value }) => (
+      {listFoodMetrics(food).map(({ label, value }) => (
         <Fragment key={label}>
           <Divider />
           <View accessible>

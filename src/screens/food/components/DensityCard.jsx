@@ -9,7 +9,7 @@ import Row from '../../../components/ui/Row';
 import VerdictBadge from '../../../components/VerdictBadge';
 import { SPACING } from '../../../constants/layout';
 import { computeDensity, getVerdict } from '../../../domain/density';
-import { listFoodFigures } from '../foodFigures';
+import { listFoodMetrics } from '../foodMetrics';
 import DensityScale from './DensityScale';
 import DensityValue from './DensityValue';
 
@@ -32,7 +32,7 @@ function DensityCard({ food }) {
       )}
       <Divider />
       <Columns>
-        {listFoodFigures(food).map(({ label, value }) => (
+        {listFoodMetrics(food).map(({ label, value }) => (
           <View key={label} accessible>
             <AppText variant="heading">{value}</AppText>
             <AppText variant="caption" color="textSecondary">

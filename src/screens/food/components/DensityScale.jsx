@@ -6,7 +6,7 @@ import { RADIUS } from '../../../constants/layout';
 import { VERDICT_THRESHOLDS, VERDICTS } from '../../../constants/nutrition';
 import { useTheme } from '../../../context/ThemeContext';
 import { getVerdict } from '../../../domain/density';
-import { DENSITY_SCALE_MAX } from '../foodFigures';
+import { DENSITY_SCALE_MAX } from '../foodMetrics';
 
 const THUMB_SIZE = 18;
 

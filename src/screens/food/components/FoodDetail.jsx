@@ -10,9 +10,9 @@ import ScreenHeader from '../../../components/ui/ScreenHeader';
 import ScrollScreen from '../../../components/ui/ScrollScreen';
 import { SPACING } from '../../../constants/layout';
 import { getInitialAmount } from '../../../domain/portion';
-import { showToast } from '../../../hooks/toast';
 import { useFoodEditing } from '../../../hooks/useFoods';
 import { describeFoodOrigin } from '../../../i18n/foods';
+import { showToast } from '../../../utils/toast';
 import { useFoodNavigation } from '../useFoodNavigation';
 import { usePortionForm } from '../usePortionForm';
 import AmountCard from './AmountCard';
@@ -26,7 +26,7 @@ export default function FoodDetail({ food, lastAmountG }) {
   const navigation = useNavigation();
   const { finishLogging } = useFoodNavigation();
   const { saveFood } = useFoodEditing();
-  const { form, validateAmount, mealPickerProps, logButtonProps } = usePortionForm({
+  const { form, validateAmount, dateLabel, mealPickerProps, logButtonProps } = usePortionForm({
     food,
     initialAmount: getInitialAmount(food, lastAmountG),
     onLogged: finishLogging,
@@ -43,7 +43,10 @@ export default function FoodDetail({ food, lastAmountG }) {
 
   return (
     <FormProvider {...form}>
-      <ScrollScreen header={<ScreenHeader />} footer={<Button {...logButtonProps} />}>
+      <ScrollScreen
+        header={<ScreenHeader title={dateLabel} />}
+        footer={<Button {...logButtonProps} />}
+      >
         <View style={styles.title}>
           <AppText
             role="heading"

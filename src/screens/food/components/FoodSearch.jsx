@@ -8,10 +8,10 @@ import TextField from '../../../components/ui/TextField';
 import { SCREEN_MARGIN, SPACING } from '../../../constants/layout';
 import SearchResults from './SearchResults';
 
-export default function FoodSearch() {
+export default function FoodSearch({ initialText }) {
   const { t } = useTranslation();
   const inputRef = useRef(null);
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   // Rendering the results is interruptible, so it never delays a keystroke.
   const query = useDeferredValue(text.trim());
 

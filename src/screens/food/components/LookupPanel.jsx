@@ -14,9 +14,9 @@ import { createFood, isFoodComplete } from '../../../domain/food';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useBarcodeLookup } from '../../../hooks/useBarcodeLookup';
 import { useFoodNavigation } from '../useFoodNavigation';
-import ConnectionProblem from './ConnectionProblem';
+import ConnectionError from './ConnectionError';
 
-/** Looks `barcode` up while mounted, then leaves for the food or says why there is none. */
+/** Looks `barcode` up while mounted, then navigates to the food or shows the failure. */
 export default function LookupPanel({ barcode, onScanAgain }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -70,9 +70,9 @@ export default function LookupPanel({ barcode, onScanAgain }) {
   if (status === 'offline' || status === 'busy') {
     return (
       <BottomPanel>
-        <ConnectionProblem status={status} onRetry={() => retryLookup()} style={styles.state}>
+        <ConnectionError status={status} onRetry={() => retryLookup()} style={styles.state}>
           {scanAgainButton}
-        </ConnectionProblem>
+        </ConnectionError>
       </BottomPanel>
     );
   }

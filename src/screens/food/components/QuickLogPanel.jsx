@@ -12,7 +12,7 @@ import { usePortionForm } from '../usePortionForm';
 
 export default function QuickLogPanel({ food, lastAmountG, onLogged, onClose }) {
   const { t } = useTranslation();
-  const { form, validateAmount, mealPickerProps, logButtonProps } = usePortionForm({
+  const { form, validateAmount, dateLabel, mealPickerProps, logButtonProps } = usePortionForm({
     food,
     initialAmount: { mode: 'grams', value: lastAmountG ?? getDefaultAmount(food) },
     onLogged,
@@ -20,7 +20,11 @@ export default function QuickLogPanel({ food, lastAmountG, onLogged, onClose }) 
 
   return (
     <FormProvider {...form}>
-      <BottomPanel title={food.name} onClose={onClose} footer={<Button {...logButtonProps} />}>
+      <BottomPanel
+        title={joinDetails(dateLabel, food.name)}
+        onClose={onClose}
+        footer={<Button {...logButtonProps} />}
+      >
         <FormField
           name="amount"
           validate={validateAmount}

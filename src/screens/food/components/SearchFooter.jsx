@@ -6,11 +6,11 @@ import SectionHeader from '../../../components/ui/SectionHeader';
 import SkeletonRows from '../../../components/ui/SkeletonRows';
 import { createFood } from '../../../domain/food';
 import { useFoodNavigation } from '../useFoodNavigation';
-import ConnectionProblem from './ConnectionProblem';
+import ConnectionError from './ConnectionError';
 import DataCredit from './DataCredit';
 
 /** Shows the state of the online search under whatever results there are. */
-export default function SearchFooter({ query, status, hasResults, onRetry }) {
+export default function SearchFooter({ query, status, hasResults, hasOnlineResults, onRetry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { flowParams } = useFoodNavigation();
@@ -32,7 +32,7 @@ export default function SearchFooter({ query, status, hasResults, onRetry }) {
     );
   }
   if (status === 'offline' || status === 'busy') {
-    return <ConnectionProblem status={status} onRetry={onRetry} />;
+    return <ConnectionError status={status} foodName={query} onRetry={onRetry} />;
   }
   if (!hasResults) {
     return (
@@ -46,5 +46,10 @@ export default function SearchFooter({ query, status, hasResults, onRetry }) {
       </EmptyState>
     );
   }
-  return status === 'done' && <DataCredit source="packagedFoods" />;
+  return (
+    <DataCredit
+      source={hasOnlineResults ? 'packagedFoods' : null}
+      action={{ label: t('food.addManually'), onPress: handleAddManually }}
+    />
+  );
 }

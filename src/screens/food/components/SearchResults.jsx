@@ -49,6 +49,7 @@ function SearchResults({ query }) {
             query={query}
             status={onlineStatus}
             hasResults={rows.length > 0}
+            hasOnlineResults={onlineFoods.length > 0}
             onRetry={() => retryOnlineSearch()}
           />
         )

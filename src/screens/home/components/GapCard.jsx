@@ -31,6 +31,7 @@ export default function GapCard({ progress, candidates }) {
         <View key={index}>
           {index > 0 && <Divider />}
           <PortionRow
+            isTruncated={new Set(combo.items).size === 1}
             title={describeComboItems(combo)}
             subtitle={describeComboPortions(combo)}
             proteinG={combo.totalG}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/ui/AppText';
 import Button from '../../../components/ui/Button';
 import { SPACING } from '../../../constants/layout';
-import { isGapOutOfReach } from '../../../domain/gapCombos';
+import { isGapAboveMaxTotal } from '../../../domain/gapCombos';
 import { useOpenNewPreset } from '../../../hooks/usePresets';
 
 export default function NoComboHint({ candidates, gapG }) {
@@ -25,8 +25,8 @@ export default function NoComboHint({ candidates, gapG }) {
           onPress={openNewPreset}
         />
       )}
-      {hasCandidates && isGapOutOfReach(candidates, gapG) && (
-        <AppText variant="secondary" weight="medium" color="primary">
+      {hasCandidates && isGapAboveMaxTotal(candidates, gapG) && (
+        <AppText variant="secondary" weight="medium">
           {t('gap.getCloser')}
         </AppText>
       )}

@@ -37,7 +37,7 @@ export default function ProgressSummary({ progress, streak }) {
         color="onAccent"
         trackColor="accentTrack"
       >
-        <AppText variant={Number.isInteger(totalG) ? 'number' : 'title'} color="onAccent">
+        <AppText variant={getTotalVariant(formatNumber(totalG))} color="onAccent">
           {formatNumber(totalG)}
         </AppText>
         <AppText variant="secondary" color="onAccentSecondary">
@@ -55,6 +55,19 @@ export default function ProgressSummary({ progress, streak }) {
   );
 }
 
+/** Returns the largest text variant in which `text` fits inside the ring. */
+function getTotalVariant(text) {
+  if (text.length <= 3) {
+    return 'number';
+  }
+  return text.length <= 5 ? 'title' : 'figure';
+}
+
+/** Returns the largest text variant in which no word of `text` breaks beside the ring. */
+function getHeadlineVariant(text) {
+  return /\S{9}/.test(text) ? 'figure' : 'title';
+}
+
 function Headline({ progress: { remainingG, surplusG } }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
@@ -62,7 +75,10 @@ function Headline({ progress: { remainingG, surplusG } }) {
   if (remainingG === 0) {
     return (
       <>
-        <AppText variant={isNarrow ? 'heading' : 'title'} color="onAccent">
+        <AppText
+          variant={isNarrow ? 'heading' : getHeadlineVariant(t('progress.reached'))}
+          color="onAccent"
+        >
           {t('progress.reached')}
         </AppText>
         {surplusG > 0 && (

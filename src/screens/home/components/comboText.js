@@ -1,15 +1,14 @@
 import { t } from 'i18next';
 import { countComboItems } from '../../../domain/gapCombos';
 import { describePortionAmount } from '../../../i18n/foods';
-import { formatGrams } from '../../../i18n/format';
+import { formatGrams, joinTexts } from '../../../i18n/format';
 
 /** Returns "2 × Yogurt + Tuna". */
 export function describeComboItems({ items }) {
-  return countComboItems(items)
-    .map(({ item: { name }, count }) =>
-      count === 1 ? name : t('gap.repeatedItem', { times: count, name }),
-    )
-    .join(' + ');
+  const names = countComboItems(items).map(({ item: { name }, count }) =>
+    count === 1 ? name : t('gap.repeatedItem', { times: count, name }),
+  );
+  return joinTexts(names, ' + ');
 }
 
 /** Returns "15 g each + 125 g portion", in the order of `describeComboItems`. */
@@ -17,7 +16,7 @@ export function describeComboPortions({ items }) {
   if (items.length === 1 && items[0].presetId) {
     return t('gap.preset');
   }
-  return countComboItems(items).map(describePortion).join(' + ');
+  return joinTexts(countComboItems(items).map(describePortion), ' + ');
 }
 
 function describePortion({ item, count }) {

@@ -26,7 +26,9 @@ export default function PresetSection() {
     setIsEditing(false);
   }
   const usage =
-    !isPremium && t('common.partOfTotal', { part: presets.length, total: FREE_PRESET_COUNT });
+    !isPremium &&
+    presets.length <= FREE_PRESET_COUNT &&
+    t('common.partOfTotal', { part: presets.length, total: FREE_PRESET_COUNT });
   const PresetList = isEditing ? PresetEditList : PresetGrid;
 
   return (

@@ -9,7 +9,7 @@ import TextButton from '../../../components/ui/TextButton';
 import { useProducts, useStoreActions } from '../../../hooks/useBilling';
 import { useIsCompact } from '../../../hooks/useScreenSize';
 import PaywallBackdrop from './PaywallBackdrop';
-import PaywallPitch from './PaywallPitch';
+import PaywallBenefits from './PaywallBenefits';
 import PlanPicker from './PlanPicker';
 import PlanTerms from './PlanTerms';
 import StoreNotice from './StoreNotice';
@@ -20,7 +20,7 @@ export default function PaywallOffer({ firstBenefit, ownedProductId }) {
   const productQuery = useProducts();
   const { purchaseProduct, restorePurchases } = useStoreActions();
   const [selectedId, setSelectedId] = useState(null);
-  // `working` while the store is busy, then the outcome of the last purchase or restore.
+  // `inProgress` while the store is busy, then the outcome of the last purchase or restore.
   const [outcome, setOutcome] = useState(null);
   const products = productQuery.data?.filter(({ id }) => id !== ownedProductId) ?? [];
   const product = products.find(({ id }) => id === selectedId) ?? products[0];
@@ -28,7 +28,7 @@ export default function PaywallOffer({ firstBenefit, ownedProductId }) {
   const isUnavailable = !isLoading && !product;
 
   async function runStoreAction(action) {
-    setOutcome('working');
+    setOutcome('inProgress');
     setOutcome(await action());
   }
 
@@ -47,7 +47,7 @@ export default function PaywallOffer({ firstBenefit, ownedProductId }) {
           variant="premium"
           label={product?.trialDays ? t('paywall.startTrial') : t('paywall.buy')}
           disabled={isLoading}
-          isLoading={outcome === 'working'}
+          isLoading={outcome === 'inProgress'}
           onPress={() => runStoreAction(() => purchaseProduct(product.id))}
         />
       )}
@@ -64,14 +64,14 @@ export default function PaywallOffer({ firstBenefit, ownedProductId }) {
             variant="label"
             color="premium"
             label={t('paywall.restore')}
-            disabled={outcome === 'working'}
+            disabled={outcome === 'inProgress'}
             onPress={() => runStoreAction(restorePurchases)}
           />
         </ScreenHeader>
       }
       footer={footer}
     >
-      <PaywallPitch firstBenefit={firstBenefit}>
+      <PaywallBenefits firstBenefit={firstBenefit}>
         {isLoading && <SkeletonRows rowCount={2} />}
         {isUnavailable && (
           <InfoCard
@@ -84,7 +84,7 @@ export default function PaywallOffer({ firstBenefit, ownedProductId }) {
         {product && (
           <PlanPicker products={products} selectedId={product.id} onChange={setSelectedId} />
         )}
-      </PaywallPitch>
+      </PaywallBenefits>
       {isCompact && terms}
     </ScrollScreen>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import FieldError from '../../../components/ui/FieldError';
+import StatusMessage from '../../../components/ui/StatusMessage';
 import { SPACING } from '../../../constants/layout';
 
 /** Outcomes that are absent here, such as a cancellation, need no message. */
@@ -16,7 +16,7 @@ export default function StoreNotice({ outcome }) {
   const { t } = useTranslation();
   const color = OUTCOME_COLORS[outcome];
   return (
-    <FieldError
+    <StatusMessage
       isCentered
       color={color}
       message={color && t(`storeOutcomes.${outcome}`)}

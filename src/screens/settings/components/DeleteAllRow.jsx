@@ -8,7 +8,7 @@ import { useDeleteAllData } from '../../../hooks/useDeleteAllData';
 export default function DeleteAllRow() {
   const { t } = useTranslation();
   const deleteAllData = useDeleteAllData();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   return (
     <>
@@ -19,15 +19,15 @@ export default function DeleteAllRow() {
           title={t('settings.deleteAll')}
           titleColor="danger"
           aria-label={t('settings.deleteAll')}
-          onPress={() => setIsAsking(true)}
+          onPress={() => setIsDialogOpen(true)}
         />
       </ListGroup>
-      {isAsking && (
+      {isDialogOpen && (
         <DeleteDialog
           title={t('settings.deleteAllTitle')}
           message={t('settings.deleteAllMessage')}
           onDelete={deleteAllData}
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsDialogOpen(false)}
         />
       )}
     </>

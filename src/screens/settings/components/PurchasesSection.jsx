@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import NavigationRow from '../../../components/ui/NavigationRow';
 import { useSettings } from '../../../context/StoreContext';
-import { showToast } from '../../../hooks/toast';
 import { useStoreActions } from '../../../hooks/useBilling';
 import { useOpenLink } from '../../../hooks/useOpenLink';
+import { showToast } from '../../../utils/toast';
 import SettingsSection from './SettingsSection';
 
 const SUBSCRIPTIONS_URL =

@@ -9,7 +9,7 @@ import {
   useRequestNotificationPermission,
 } from '../../../hooks/useNotificationPermission';
 import { useOpenLink } from '../../../hooks/useOpenLink';
-import { useUpdateSettings } from '../../../hooks/useProfileEditing';
+import { useUpdateSettings } from '../../../hooks/useUpdateSettings';
 import { formatTime } from '../../../i18n/format';
 import { toLocalDate, toTimeKey } from '../../../utils/dates';
 import SettingsSection from './SettingsSection';

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { SCREEN_MARGIN, SPACING } from '../../../constants/layout';
+import { ROBOTO_FONTS } from '../../../constants/typography';
 import { useTheme } from '../../../context/ThemeContext';
 import { formatDate, formatNumber, formatWeekday, isolateText } from '../../../i18n/format';
 import { DAYS_PER_WEEK } from '../../../utils/dates';
@@ -11,7 +12,7 @@ const AXIS_STEP_G = 50;
 
 /** `onSelect` receives the start date of the tapped bar, or null for a tap outside the bars. */
 export default function TrendChart({ bars, interval, selectedDate, label, onSelect }) {
-  const { colors, fonts, direction } = useTheme();
+  const { colors, direction } = useTheme();
   const width = useWindowDimensions().width - 2 * (SCREEN_MARGIN + SPACING.xs);
   const largestG = Math.max(...bars.flatMap(({ totalG, goalG }) => [totalG, goalG]));
   const axisMaxG = Math.ceil(largestG / AXIS_STEP_G) * AXIS_STEP_G;
@@ -41,6 +42,7 @@ export default function TrendChart({ bars, interval, selectedDate, label, onSele
         width={width}
         height={HEIGHT}
         yDomain={[0, axisMaxG]}
+        labelStrategy={bars.length === DAYS_PER_WEEK ? 'show' : 'auto'}
         yTickCount={4}
         barWidthRatio={1}
         accessibilityLabel={label}
@@ -60,7 +62,7 @@ export default function TrendChart({ bars, interval, selectedDate, label, onSele
           plotBackground: 'transparent',
           grid: colors.border,
           mutedText: colors.textSecondary,
-          typography: { fontFamily: fonts.regular.fontFamily, axisLabelSize: 12 },
+          typography: { fontFamily: ROBOTO_FONTS.regular.fontFamily, axisLabelSize: 12 },
         }}
       />
     </View>

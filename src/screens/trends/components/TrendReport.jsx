@@ -13,7 +13,7 @@ import {
   BAR_INTERVALS,
   computeBars,
   computeStatistics,
-  findShortestMeal,
+  findLargestMealShortfall,
 } from '../../../domain/trends';
 import { formatDate, formatGrams, formatNumber } from '../../../i18n/format';
 import ChartCard from './ChartCard';
@@ -39,7 +39,7 @@ function TrendReport({ range, days, streak }) {
     );
   }
   const interval = BAR_INTERVALS[range];
-  const shortestMeal = findShortestMeal(days, today);
+  const mealShortfall = findLargestMealShortfall(days, today);
 
   return (
     <>
@@ -70,14 +70,14 @@ function TrendReport({ range, days, streak }) {
           spokenValue={t('common.partOfTotal', { part: reachedDayCount, total: days.length })}
         />
       </Columns>
-      {shortestMeal && (
+      {mealShortfall && (
         <InfoCard
-          icon={MEAL_ICONS[shortestMeal.meal]}
+          icon={MEAL_ICONS[mealShortfall.meal]}
           tone="warning"
-          title={t(`trends.shortestMeal.${shortestMeal.meal}`)}
-          message={t('trends.shortestMealDetail', {
-            average: shortestMeal.averageG,
-            target: shortestMeal.targetG,
+          title={t(`trends.mealShortfall.${mealShortfall.meal}`)}
+          message={t('trends.mealShortfallDetail', {
+            average: mealShortfall.averageG,
+            target: mealShortfall.targetG,
           })}
         />
       )}

@@ -5,7 +5,11 @@ import { joinList } from '../i18n/format';
 const NOTICE_DURATION_MS = 4000;
 const UNDO_DURATION_MS = 7000;
 
-export function showToast({ title, detail, onUndo, isError = false }) {
+let isCurrentToastScreenBound = false;
+
+/** With `isScreenBound`, the toast hides when another screen opens, whose buttons it could cover. */
+export function showToast({ title, detail, onUndo, isError = false, isScreenBound = false }) {
+  isCurrentToastScreenBound = isScreenBound;
   Toast.show({
     text1: title,
     text2: detail,
@@ -13,6 +17,12 @@ export function showToast({ title, detail, onUndo, isError = false }) {
     props: { onUndo, isError },
   });
   AccessibilityInfo.announceForAccessibility(joinList(title, detail));
+}
+
+export function hideScreenToast() {
+  if (isCurrentToastScreenBound) {
+    hideToast();
+  }
 }
 
 export function hideToast() {

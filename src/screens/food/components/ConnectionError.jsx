@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFoodNavigation } from '../useFoodNavigation';
 
 /** `status` is `offline` or `busy`. `children` are further actions. */
-export default function ConnectionProblem({ status, onRetry, style, children }) {
+export default function ConnectionError({ status, foodName, onRetry, style, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { flowParams, finishLogging } = useFoodNavigation();
@@ -15,7 +15,7 @@ export default function ConnectionProblem({ status, onRetry, style, children }) 
 
   function handleLogManually() {
     finishLogging();
-    navigation.navigate('AddEntry', destination);
+    navigation.navigate('AddEntry', { ...destination, name: foodName });
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import AppText from './AppText';
 
-export default function FieldError({ message, ...textProps }) {
+export default function StatusMessage({ message, ...textProps }) {
   useAnnouncement(message);
 
   if (!message) {

@@ -7,7 +7,7 @@ import { roundHalfUp } from '../../utils/rounding';
 export const DENSITY_SCALE_MAX = 20;
 
 /** Returns `{ label, value }` for each figure that accompanies the density. */
-export function listFoodFigures({ proteinPer100g, proteinPerServing, kcalPer100g, servingUnit }) {
+export function listFoodMetrics({ proteinPer100g, proteinPerServing, kcalPer100g, servingUnit }) {
   const amount = formatQuantity(LABEL_AMOUNT_G, servingUnit);
   return [
     { label: t('food.proteinPerAmount', { amount }), value: formatGrams(proteinPer100g) },

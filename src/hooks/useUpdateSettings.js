@@ -1,0 +1,8 @@
+import { updateSettings } from '../db/settingsRepository';
+import { useDatabaseWrite } from './useDatabaseWrite';
+
+export function useUpdateSettings() {
+  const writeDatabase = useDatabaseWrite();
+  return (changes) =>
+    writeDatabase(['settings'], (connection) => updateSettings(connection, changes));
+}
