@@ -34,9 +34,9 @@ function defineTrends(range, parameters) {
     parameters,
     async open(app) {
       await app.pressControl('tabs.trends', 'tab');
-      await app.page
-        .getByRole('radio', { name: app.t(`trends.ranges.${range}.long`), exact: true })
-        .click();
+      // The label of a locked range continues after its name.
+      const name = new RegExp(`${app.t(`trends.ranges.${range}.long`)}\u2069?$`);
+      await app.page.getByRole('radio', { name }).click();
     },
   };
 }

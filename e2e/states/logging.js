@@ -56,6 +56,7 @@ module.exports = {
     },
   },
   'entry-edit': { parameters: MONTH, open: (app) => app.getControl('Shake').click() },
+  'entry-edit-food': { parameters: MONTH, open: (app) => app.getControl('Chicken breast').click() },
   log: { isMain: true, parameters: MONTH, open: openLogTab },
   'log-empty': { parameters: FIRST_DAY, open: openLogTab },
   'log-reorder': {

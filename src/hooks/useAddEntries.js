@@ -40,7 +40,6 @@ export function useAddEntries() {
             formatDateUnlessToday(entries[0].date, toDateKey(new Date())),
             describeProtein({ name, proteinG: sumProtein(entries) }),
           ),
-          isScreenBound: true,
           onUndo: () =>
             writeDatabase(['entries'], (connection) => deleteEntries(connection, entries)),
         });

@@ -27,6 +27,7 @@ export function useDeleteEntry() {
         showToast({
           title: t('entry.deleted'),
           detail: describeProtein(entry),
+          isScreenBound: false,
           onUndo: () =>
             writeDatabase(['entries'], (connection) => saveEntries(connection, [entry])),
         });

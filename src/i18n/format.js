@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { shiftDays, toLocalDate } from '../utils/dates';
+import { shiftDays, shiftMonths, toLocalDate } from '../utils/dates';
 import { roundToTenth } from '../utils/rounding';
 
 export const MISSING_VALUE = '–';
@@ -90,8 +90,9 @@ export function formatDateUnlessToday(dateKey, today) {
   return dateKey && dateKey !== today ? formatRelativeDate(dateKey, today) : null;
 }
 
+/** Names the years only for a period so long that its months would be ambiguous. */
 export function formatPeriod({ startDate, endDate }) {
-  const style = isSameYear(startDate, endDate) ? 'monthDay' : 'medium';
+  const style = endDate < shiftMonths(startDate, 11) ? 'monthDay' : 'medium';
   return `${formatDate(startDate, style)} – ${formatDate(endDate, style)}`;
 }
 

@@ -94,7 +94,8 @@ test.each([
 
 test.each([
   ['2027-01-15', 'Jan 15 – Jan 21'],
-  ['2026-12-23', 'Dec 23, 2026 – Jan 21, 2027'],
+  ['2026-12-23', 'Dec 23 – Jan 21'],
+  ['2026-01-22', 'Jan 22, 2026 – Jan 21, 2027'],
 ])('the period from %s to 2027-01-21 is %s', (startDate, expected) => {
   expect(formatPeriod({ startDate, endDate: '2027-01-21' })).toBe(expected);
 });

@@ -8,7 +8,7 @@ const UNDO_DURATION_MS = 7000;
 let isCurrentToastScreenBound = false;
 
 /** With `isScreenBound`, the toast hides when another screen opens, whose buttons it could cover. */
-export function showToast({ title, detail, onUndo, isError = false, isScreenBound = false }) {
+export function showToast({ title, detail, onUndo, isError = false, isScreenBound = true }) {
   isCurrentToastScreenBound = isScreenBound;
   Toast.show({
     text1: title,

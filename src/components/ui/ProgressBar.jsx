@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { PROGRESS_ANIMATION_MS, RADIUS } from '../../constants/layout';
 import { useTheme, useThemedStyles } from '../../context/ThemeContext';
 
@@ -9,7 +9,7 @@ export default function ProgressBar({ fraction, markerFraction = null, tone = 'p
   const styles = useThemedStyles(createStyles);
   const width = `${Math.min(fraction, 1) * 100}%`;
   const widthStyle = useAnimatedStyle(() => ({
-    width: withTiming(width, { duration: PROGRESS_ANIMATION_MS }),
+    width: withTiming(width, { duration: PROGRESS_ANIMATION_MS, easing: Easing.out(Easing.cubic) }),
   }));
 
   return (

@@ -16,7 +16,13 @@ export default function ToastCard({ title, detail, isError, onUndo }) {
   async function handleUndo() {
     hideToast();
     if (!(await onUndo())) {
-      showToast({ title: t('errors.saveFailed'), detail, isError: true, onUndo });
+      showToast({
+        title: t('errors.saveFailed'),
+        detail,
+        isError: true,
+        isScreenBound: false,
+        onUndo,
+      });
     }
   }
 
