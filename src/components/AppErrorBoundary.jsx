@@ -1,4 +1,5 @@
 import { useQueryErrorResetBoundary } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
@@ -10,9 +11,15 @@ export default function AppErrorBoundary({ onBack, children }) {
   const { crashReporter } = useServices();
   const { reset: resetFailedQueries } = useQueryErrorResetBoundary();
 
+  function handleError(error) {
+    crashReporter.reportError(error);
+    // An error in the first render would leave the splash screen over the recovery screen.
+    SplashScreen.hide();
+  }
+
   return (
     <ErrorBoundary
-      onError={(error) => crashReporter.reportError(error)}
+      onError={handleError}
       onReset={resetFailedQueries}
       fallbackRender={({ resetErrorBoundary }) => (
         <ErrorScreen

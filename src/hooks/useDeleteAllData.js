@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../context/ServicesContext';
+import { useAppStore } from '../context/StoreContext';
 import { deleteUserData, purgeDeletedContent } from '../db/userData';
 import { hideToast } from '../utils/toast';
 import { useDatabaseWrite } from './useDatabaseWrite';
@@ -7,17 +8,21 @@ import { useDatabaseWrite } from './useDatabaseWrite';
 export function useDeleteAllData() {
   const { database, fileService, crashReporter } = useServices();
   const queryClient = useQueryClient();
+  const reloadStore = useAppStore((state) => state.reloadStore);
   const writeDatabase = useDatabaseWrite();
 
   return async () => {
     hideToast();
-    // Only the store is reloaded. Cached reads of the other tables are dropped, not read again.
-    if (await writeDatabase(['profile', 'settings'], deleteUserData)) {
-      queryClient.removeQueries({ predicate: ({ meta }) => !meta?.isDeviceState });
-      await Promise.all([
-        database.runQuery(purgeDeletedContent),
-        fileService.deleteCachedFiles(),
-      ]).catch((error) => crashReporter.reportError(error));
+    // No table is named, because cached reads are removed below instead of read again.
+    if (!(await writeDatabase([], deleteUserData))) {
+      return;
     }
+    await Promise.all([
+      database.runQuery(purgeDeletedContent),
+      fileService.deleteCachedFiles(),
+    ]).catch((error) => crashReporter.reportError(error));
+    // After the purge: resetting the language can change the layout direction and restart the app.
+    await reloadStore();
+    queryClient.removeQueries({ predicate: ({ meta }) => !meta?.isDeviceState });
   };
 }

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import AppText from '../components/ui/AppText';
 import Icon from '../components/ui/Icon';
 import PressableScale from '../components/ui/PressableScale';
@@ -10,6 +10,8 @@ import { useTheme, useThemedStyles } from '../context/ThemeContext';
 import { useTabBarLayout } from '../hooks/useTabBarLayout';
 
 const TAB_ICONS = { Home: 'home', Log: 'restaurant', Calendar: 'calendar', Trends: 'stats-chart' };
+// VoiceOver announces tabs only inside a `tabbar`, a role that exists on iOS alone.
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 const FADE_LOCATIONS = [0, 0.5];
 
 export default function TabBar({ state, navigation }) {
@@ -54,7 +56,7 @@ export default function TabBar({ state, navigation }) {
         locations={FADE_LOCATIONS}
         style={[StyleSheet.absoluteFill, styles.fade]}
       />
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={TAB_LIST_ROLE} style={styles.tabs}>
         {state.routes.map(renderTab)}
       </View>
       <PressableScale

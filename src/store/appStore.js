@@ -41,13 +41,13 @@ export function createAppStore({ database, crashReporter }) {
       const profile = await database.runQuery(getProfile);
       const settings = await database.runQuery(getSettings);
       const isDataLost = get().isDataLost && profile === null;
-      set({ profile, settings, isDataLost });
-      get().refreshLocale();
       // The database has committed, so a failure here is not a failed save.
       await writeFlags({
         isOnboardingDone: profile !== null || isDataLost,
         premiumSource: settings.premiumSource,
       }).catch((error) => crashReporter.reportError(error));
+      set({ profile, settings, isDataLost });
+      get().refreshLocale();
     },
 
     refreshLocale() {

@@ -452,3 +452,20 @@ describe('Delete all data', () => {
     });
   });
 });
+
+test('Delete all data removes exported files before a change of direction restarts the app', async () => {
+  const { fileService, setLayoutDirection } = await renderSettings({
+    phone: { languageTag: 'ar-EG' },
+    preferences: { language: 'en' },
+  });
+  await pressButton('Back up to a file');
+  let fileNamesAtRestart;
+  setLayoutDirection.mockImplementation(async () => {
+    fileNamesAtRestart = fileService.cachedFileNames;
+  });
+
+  await pressButton('Delete all data');
+  await pressButton('Delete');
+
+  expect(fileNamesAtRestart).toEqual([]);
+});
