@@ -2,12 +2,10 @@
 const { test } = require('@playwright/test');
 const { openScreenState, SCREEN_STATES } = require('./states');
 
-const {
-  LOCALES = 'en-GB',
-  SCHEMES = 'light,dark',
-  VIEWPORT = '390x844',
-  TEXT_SCALE = '1',
-} = process.env;
+const LOCALES = process.env.LOCALES ?? 'en-GB';
+const SCHEMES = process.env.SCHEMES ?? 'light,dark';
+const VIEWPORT = process.env.VIEWPORT ?? '390x844';
+const TEXT_SCALE = process.env.TEXT_SCALE ?? '1';
 const [width, height] = VIEWPORT.split('x').map(Number);
 
 for (const locale of LOCALES.split(',')) {
