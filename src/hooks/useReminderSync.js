@@ -11,20 +11,25 @@ const SCHEDULED_DAY_COUNT = 30;
 // Android can deliver this late, so a reminder that is past due stays pending for as long.
 const MAX_DELIVERY_DELAY_MS = 60 * 60_000;
 
-/** Derives the scheduled notifications from the app's state, so that no write has to. Mount once. */
+/**
+ * Derives the scheduled notifications from the app's state, so that no write has to. Mount once.
+ */
 export function useReminderSync() {
   const { notifier, crashReporter } = useServices();
   const { reminderOn } = useSettings();
-  const isActive = useNotificationPermission() === 'granted' && reminderOn;
+  const permission = useNotificationPermission();
+  const isActive = reminderOn && permission === 'granted';
+  // Blocked reminders are not kept current, and would be wrong if the user allowed them again.
+  const isCancelled = !reminderOn || permission === 'denied';
 
   useTodayReminder(isActive);
   useLaterReminders(isActive);
 
   useEffect(() => {
-    if (!reminderOn) {
+    if (isCancelled) {
       notifier.cancelAllReminders().catch((error) => crashReporter.reportError(error));
     }
-  }, [reminderOn, notifier, crashReporter]);
+  }, [isCancelled, notifier, crashReporter]);
 }
 
 function useTodayReminder(isActive) {

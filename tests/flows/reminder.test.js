@@ -259,3 +259,12 @@ test('a reminder more than an hour past due is cancelled at launch', async () =>
 
   expect(notifier.calls).toContainEqual({ method: 'cancelToday', args: [] });
 });
+
+test('revoking the permission cancels the scheduled reminders', async () => {
+  const { notifier } = await renderWithReminder();
+  notifier.permissionStatus = 'denied';
+
+  await returnToApp();
+
+  expect(listPendingNotifications(notifier)).toEqual([]);
+});
