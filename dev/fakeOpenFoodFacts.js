@@ -42,9 +42,9 @@ function createResponse({ url, params }) {
 }
 
 /**
- * Creates a stand-in for the Open Food Facts server. `adapter` is an axios adapter, `requests` lists
- * the `{ url, params }` of each call, and `network` can be set to 'online', 'offline', 'busy' or
- * 'slow' at any time.
+ * Creates a stand-in for the Open Food Facts server. `adapter` is an axios adapter, `requests`
+ * lists the `{ url, params }` of each call, and `network` can be set to 'online', 'offline', 'busy'
+ * or 'slow' at any time.
  */
 export function createFakeOpenFoodFacts({ network = 'online', latencyMs = 0 } = {}) {
   const server = { adapter: handleRequest, requests: [], network };

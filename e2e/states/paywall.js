@@ -1,6 +1,8 @@
 const { openSetting } = require('../support/actions');
 
-/** Opens the Paywall with the store in mode `billing`, presses `actionKey` and awaits `expectedKey`. */
+/**
+ * Opens the Paywall with the store in mode `billing`, presses `actionKey` and awaits `expectedKey`.
+ */
 function definePaywall(billing, actionKey, expectedKey) {
   return {
     parameters: { scenario: 'firstDay', billing },

@@ -60,7 +60,9 @@ export function buildSearchIndex(foods) {
   });
 }
 
-/** Returns the foods whose name, brand or keywords contain every word of `query`, best match first. */
+/**
+ * Returns the foods whose name, brand or keywords contain every word of `query`, best match first.
+ */
 export function searchIndex(index, query) {
   const normalizedQuery = normalizeWords(query);
   if (normalizedQuery === '') {

@@ -3,7 +3,9 @@ import { fromTenths, toTenths } from '../utils/rounding';
 const MAX_COMBO_COUNT = 3;
 const MAX_ITEM_COUNT = 3;
 const MAX_EXCESS_TENTHS = toTenths(10);
-/** A combo scores this per item, plus its excess. Lower is better, and an item outweighs any excess. */
+/**
+ * A combo scores this per item, plus its excess. Lower is better, and an item outweighs any excess.
+ */
 const ITEM_SCORE = MAX_EXCESS_TENTHS + 1;
 
 /**

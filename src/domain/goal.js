@@ -21,7 +21,9 @@ export function parseCustomGoal(text) {
   return Number.isInteger(goalG) && isInRange(goalG, CUSTOM_GOAL_G_RANGE) ? goalG : null;
 }
 
-/** Returns `profile` with `customGoalG` as its goal, or with the computed goal when that is null. */
+/**
+ * Returns `profile` with `customGoalG` as its goal, or with the computed goal when that is null.
+ */
 export function applyGoal(profile, customGoalG) {
   return {
     ...profile,

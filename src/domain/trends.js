@@ -1,4 +1,6 @@
-/** Every function takes `days`: one summary per calendar day, in date order, empty days included. */
+/**
+ * Every function takes `days`: one summary per calendar day, in date order, empty days included.
+ */
 import { MEALS } from '../constants/nutrition';
 import { getMonthEnd, getWeekEnd } from '../utils/dates';
 import { roundToTenth, sumGrams } from '../utils/rounding';

@@ -15,7 +15,8 @@ import { useDatabaseWrite } from './useDatabaseWrite';
 
 /**
  * Returns `logPortions(portions, { date, time, meal, newFood })`, which writes one entry per
- * portion and offers one Undo. The destination defaults to now. `newFood` is saved with the entries.
+ * portion and offers one Undo. The destination defaults to now. `newFood` is saved with the
+ * entries.
  */
 export function useAddEntries() {
   const { t } = useTranslation();

@@ -5,7 +5,10 @@ import { hideScreenToast } from '../utils/toast';
 
 const ROOT_ROUTES = ['Tabs', 'Onboarding'];
 
-/** Wraps each stack screen. It has its own safe area, since an iOS modal starts below the status bar. */
+/**
+ * Wraps each stack screen. It has its own safe area, since an iOS modal starts below the status
+ * bar.
+ */
 export default function ScreenLayout({ navigation, route, children }) {
   useEffect(hideScreenToast, []);
 

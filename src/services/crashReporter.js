@@ -11,8 +11,8 @@ const EVENT_FIELDS = [
   'debug_meta',
 ];
 const MECHANISM_FIELDS = ['type', 'handled'];
-// Sentry can parse a line of a multi-line message as a frame's `function`, so that field is omitted.
-// The source map restores it. Sentry rewrites every `filename` to the bundle's name.
+// Sentry can parse a line of a multi-line message as a frame's `function`, so that field is
+// omitted. The source map restores it. Sentry rewrites every `filename` to the bundle's name.
 const FRAME_FIELDS = ['filename', 'lineno', 'colno', 'in_app'];
 
 function pickFields(source, fields) {

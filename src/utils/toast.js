@@ -7,7 +7,9 @@ const UNDO_DURATION_MS = 7000;
 
 let isCurrentToastScreenBound = false;
 
-/** With `isScreenBound`, the toast hides when another screen opens, whose buttons it could cover. */
+/**
+ * With `isScreenBound`, the toast hides when another screen opens, whose buttons it could cover.
+ */
 export function showToast({ title, detail, onUndo, isError = false, isScreenBound = true }) {
   isCurrentToastScreenBound = isScreenBound;
   Toast.show({

@@ -9,7 +9,9 @@ import Card from './Card';
 import IconButton from './IconButton';
 import Row from './Row';
 
-/** A card that floats over the bottom of its screen, above the keyboard. Its children can scroll. */
+/**
+ * A card that floats over the bottom of its screen, above the keyboard. Its children can scroll.
+ */
 export default function BottomPanel({ title, onClose, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

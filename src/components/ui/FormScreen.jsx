@@ -5,7 +5,9 @@ import DiscardDialog from './DiscardDialog';
 import ScreenHeader from './ScreenHeader';
 import ScrollScreen from './ScrollScreen';
 
-/** A form with a Save button. `onSubmit` receives its valid values; `guard` is from useDiscardGuard. */
+/**
+ * A form with a Save button. `onSubmit` receives its valid values; `guard` is from useDiscardGuard.
+ */
 export default function FormScreen({ title, isModal, form, guard, onSubmit, children }) {
   const { t } = useTranslation();
 

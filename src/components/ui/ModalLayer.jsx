@@ -2,7 +2,9 @@ import { Modal, Platform, StyleSheet } from 'react-native';
 import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 
-/** Covers the window and holds the screen reader's focus. The system's back action calls `onClose`. */
+/**
+ * Covers the window and holds the screen reader's focus. The system's back action calls `onClose`.
+ */
 export default function ModalLayer({ label, onClose, children }) {
   const isMotionReduced = useReducedMotion();
 

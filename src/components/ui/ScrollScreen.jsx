@@ -9,7 +9,9 @@ import Screen from './Screen';
 // Room under a focused field for its error message.
 const FIELD_CLEARANCE = 56;
 
-/** A screen with a fixed `header`, scrolling children, and a `footer` that stays above the keyboard. */
+/**
+ * A screen with a fixed `header`, scrolling children, and a `footer` that stays above the keyboard.
+ */
 export default function ScrollScreen({ header, footer, backdrop, children }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();

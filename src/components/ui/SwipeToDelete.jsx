@@ -31,7 +31,8 @@ export default function SwipeToDelete({ onDelete, renderRow }) {
     );
   }
 
-  // A phone ignores `dir` and mirrors through I18nManager; the attribute serves the browser preview.
+  // A phone ignores `dir` and mirrors through I18nManager; the attribute serves the browser
+  // preview.
   return (
     <View dir="ltr">
       <ReanimatedSwipeable

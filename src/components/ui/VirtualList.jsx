@@ -6,7 +6,9 @@ import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 // New rows arrive at the top, and the list must not scroll to hide them.
 const SCROLL_ANCHORING = { disabled: true };
 
-/** A screen's scrolling list, with cards above and below its rows. It scrolls clear of the tab bar. */
+/**
+ * A screen's scrolling list, with cards above and below its rows. It scrolls clear of the tab bar.
+ */
 export default function VirtualList({ header, footer, ...listProps }) {
   const { clearance } = useTabBarLayout();
   const { fontScale } = useWindowDimensions();
@@ -28,7 +30,8 @@ export default function VirtualList({ header, footer, ...listProps }) {
 
 /**
  * Omits `onLayout`, whose handler in FlashList throws when the event arrives after the row was
- * removed. The list still measures its cells on each render, which `extraData` forces for text size.
+ * removed. The list still measures its cells on each render, which `extraData` forces for text
+ * size.
  */
 function Cell({ ref, style, children }) {
   return (

@@ -24,7 +24,9 @@ import {
 } from './foodFormValues';
 import { useFoodNavigation } from './useFoodNavigation';
 
-/** Route params: an optional `food` to correct or complete, and `opensFood` to show it once saved. */
+/**
+ * Route params: an optional `food` to correct or complete, and `opensFood` to show it once saved.
+ */
 export default function FoodFormScreen({ navigation, route }) {
   const { food = createFood({}), opensFood = false } = route.params ?? {};
   const { t } = useTranslation();

@@ -20,7 +20,8 @@ export default function AmountCard({ food, validateAmount }) {
   const { t } = useTranslation();
   const { setValue, clearErrors } = useFormContext();
   const [mode, amount] = useWatch({ name: ['mode', 'amount'] });
-  // Each press on a mode mounts a new input, which in grams takes the focus with its value selected.
+  // Each press on a mode mounts a new input, which in grams takes the focus with its value
+  // selected.
   const [modePressCount, setModePressCount] = useState(0);
   // Servings are rounded, so switching back restores the grams from before the switch.
   const [previousAmountG, setPreviousAmountG] = useState(null);

@@ -5,7 +5,9 @@ import EmptyState from '../../../components/ui/EmptyState';
 import { SCREEN_MARGIN, SPACING } from '../../../constants/layout';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 
-/** `state` is `asking`, `denied` or `unavailable`. `alternatives` holds the props of each Button. */
+/**
+ * `state` is `asking`, `denied` or `unavailable`. `alternatives` holds the props of each Button.
+ */
 export default function CameraNotice({ state, alternatives }) {
   const { t } = useTranslation();
   const { openSystemSettings } = useOpenLink();

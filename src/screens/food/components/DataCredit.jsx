@@ -3,7 +3,9 @@ import Footnote from '../../../components/ui/Footnote';
 import { REFERENCES } from '../../../data/references';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 
-/** `source` is `packagedFoods` or `stapleFoods`; null omits the link. `action` follows the credit. */
+/**
+ * `source` is `packagedFoods` or `stapleFoods`; null omits the link. `action` follows the credit.
+ */
 export default function DataCredit({ source, action }) {
   const { t } = useTranslation();
   const { openLink } = useOpenLink();

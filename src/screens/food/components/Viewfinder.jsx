@@ -13,7 +13,9 @@ const CORNERS_PATH =
   'M3 48V27Q3 3 27 3H52M248 3H273Q297 3 297 27V48M297 140V161Q297 185 273 185H248M52 185H27Q3 185 3 161V140';
 const SCAN_LINE_PATH = 'M30 94H270';
 
-/** The frame and instructions over the camera. With `isCovered`, a panel replaces the instructions. */
+/**
+ * The frame and instructions over the camera. With `isCovered`, a panel replaces the instructions.
+ */
 export default function Viewfinder({ alternatives, isCovered }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -15,7 +15,9 @@ const BENEFIT_ICONS = {
 
 const MIN_TALL_HEIGHT = 760;
 
-/** `children` are the plans. On a short screen they precede the benefits, to keep prices in view. */
+/**
+ * `children` are the plans. On a short screen they precede the benefits, to keep prices in view.
+ */
 export default function PaywallBenefits({ firstBenefit = 'ads', children }) {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();

@@ -3,7 +3,9 @@ import ButtonRow from '../../../components/ui/ButtonRow';
 import Dialog from '../../../components/ui/Dialog';
 import { applyGoal } from '../../../domain/goal';
 
-/** `profile` has the new weight and goal type, and still the old goal. `onConfirm` gets the result. */
+/**
+ * `profile` has the new weight and goal type, and still the old goal. `onConfirm` gets the result.
+ */
 export default function GoalChangeDialog({ profile, onConfirm, onCancel }) {
   const { t } = useTranslation();
   const recomputedProfile = applyGoal(profile, null);

@@ -8,7 +8,9 @@ const BAR_WIDTH_RATIO = 0.84;
 // The chart library leaves 12% of each slot between columns.
 const COLUMN_SLOT_RATIO = 0.88;
 
-/** Draws `bar` and its stretch of the goal line inside `column`, whose height stands for `axisMaxG`. */
+/**
+ * Draws `bar` and its stretch of the goal line inside `column`, whose height stands for `axisMaxG`.
+ */
 export default function TrendBar({ bar, column, axisMaxG, isDimmed }) {
   const { colors } = useTheme();
   const getY = (grams) => column.baselineY - (column.height * grams) / axisMaxG;
