@@ -1,21 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useLocale } from '../context/StoreContext';
 import { getFoodKey } from '../domain/food';
-import { buildSearchIndex, isOnlineQuery, searchIndex } from '../domain/foodSearch';
-import { listStapleFoods } from '../domain/staples';
-import { localizeFood } from '../i18n/foods';
+import { isOnlineQuery, searchIndex } from '../domain/foodSearch';
 import { getRequestStatus } from '../utils/requestStatus';
 import { useDebouncedValue } from './useDebouncedValue';
-import { useSavedFoods } from './useFoods';
 
 const DEBOUNCE_MS = 400;
 const SUGGESTION_COUNT = 20;
 
 /** An empty `query` lists the latest saved foods, then staples. */
-export function useFoodSearch(query) {
-  const { foods, savedFoodsByKey, index } = useLocalIndex();
+export function useFoodSearch(query, foodIndex) {
+  const { foods, savedFoodsByKey, index } = foodIndex;
   const { products, ...onlineSearch } = useOnlineSearch(query);
   const localFoods = useMemo(
     () => (query === '' ? foods.slice(0, SUGGESTION_COUNT) : searchIndex(index, query)),
@@ -31,19 +28,6 @@ export function useFoodSearch(query) {
   );
 
   return { localFoods, onlineFoods, ...onlineSearch };
-}
-
-function useLocalIndex() {
-  const savedFoods = useSavedFoods();
-  const [staples] = useState(() => listStapleFoods().map(localizeFood));
-
-  return useMemo(() => {
-    const savedFoodsByKey = new Map(savedFoods?.map((food) => [getFoodKey(food), food]));
-    const unsavedStaples = staples.filter((food) => !savedFoodsByKey.has(getFoodKey(food)));
-    // Staples wait for the saved foods, which are listed above them.
-    const foods = savedFoods ? [...savedFoods, ...unsavedStaples] : [];
-    return { foods, savedFoodsByKey, index: buildSearchIndex(foods) };
-  }, [savedFoods, staples]);
 }
 
 function useOnlineSearch(query) {

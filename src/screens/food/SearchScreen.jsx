@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
 import ScreenHeader from '../../components/ui/ScreenHeader';
+import { useFoodIndex } from '../../hooks/useFoodIndex';
 import { useOpenScan } from '../../hooks/useScans';
 import FoodSearch from './components/FoodSearch';
 import { useFoodNavigation } from './useFoodNavigation';
@@ -12,6 +13,8 @@ export default function SearchScreen({ route }) {
   const { t } = useTranslation();
   const { flowParams } = useFoodNavigation();
   const openScan = useOpenScan();
+  // Held here, so that remounting FoodSearch does not build the index again.
+  const foodIndex = useFoodIndex();
 
   return (
     <Screen>
@@ -22,7 +25,7 @@ export default function SearchScreen({ route }) {
           onPress={() => openScan(flowParams)}
         />
       </ScreenHeader>
-      <FoodSearch key={loggedAt} initialText={loggedAt ? '' : query} />
+      <FoodSearch key={loggedAt} foodIndex={foodIndex} initialText={loggedAt ? '' : query} />
     </Screen>
   );
 }

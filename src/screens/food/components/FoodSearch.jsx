@@ -8,7 +8,7 @@ import TextField from '../../../components/ui/TextField';
 import { SCREEN_MARGIN, SPACING } from '../../../constants/layout';
 import SearchResults from './SearchResults';
 
-export default function FoodSearch({ initialText }) {
+export default function FoodSearch({ foodIndex, initialText }) {
   const { t } = useTranslation();
   const inputRef = useRef(null);
   const [text, setText] = useState(initialText);
@@ -48,7 +48,7 @@ export default function FoodSearch({ initialText }) {
         />
       </View>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.results}>
-        <SearchResults query={query} />
+        <SearchResults query={query} foodIndex={foodIndex} />
       </KeyboardAvoidingView>
     </>
   );

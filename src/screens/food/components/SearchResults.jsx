@@ -12,11 +12,14 @@ import { useFoodSearch } from '../../../hooks/useFoodSearch';
 import { useFoodNavigation } from '../useFoodNavigation';
 import SearchFooter from './SearchFooter';
 
-function SearchResults({ query }) {
+function SearchResults({ query, foodIndex }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { flowParams, openFood } = useFoodNavigation();
-  const { localFoods, onlineFoods, onlineStatus, retryOnlineSearch } = useFoodSearch(query);
+  const { localFoods, onlineFoods, onlineStatus, retryOnlineSearch } = useFoodSearch(
+    query,
+    foodIndex,
+  );
   const handleAdd = useCallback(
     (food) => navigation.navigate('QuickLog', { ...flowParams, food, isFromSearch: true }),
     [navigation, flowParams],
