@@ -5,7 +5,7 @@ import { SPACING } from '../constants/layout';
 import { LABEL_AMOUNT_G } from '../constants/nutrition';
 import { computeDensity, getVerdict } from '../domain/density';
 import { useIsCompact } from '../hooks/useScreenSize';
-import { describeFoodOrigin } from '../i18n/foods';
+import { describeFoodOrigin, describeVerdict } from '../i18n/foods';
 import { formatGrams, formatQuantity, joinList } from '../i18n/format';
 import AddBadge from './ui/AddBadge';
 import AppText from './ui/AppText';
@@ -46,7 +46,7 @@ function FoodRow({ food, onOpen, onAdd }) {
           food.name,
           origin,
           t('food.proteinPerAmountSpoken', { protein, amount }),
-          t(`verdicts.${verdict ?? 'none'}`),
+          describeVerdict(verdict),
         )}
         onPress={() => onOpen(food)}
         style={[styles.summary, onAdd && styles.summaryBeforeButton]}

@@ -3,9 +3,8 @@ import { useEffect } from 'react';
 import { DEVICE_STATE_OPTIONS } from '../constants/queries';
 import { useServices } from '../context/ServicesContext';
 import { useSettings } from '../context/StoreContext';
-import { updateSettings } from '../db/settingsRepository';
 import { getPurchaseState } from '../domain/premium';
-import { useDatabaseWrite } from './useDatabaseWrite';
+import { useUpdateSettings } from './useUpdateSettings';
 
 const ENTITLEMENT_KEY = ['entitlement'];
 
@@ -16,7 +15,7 @@ const ENTITLEMENT_KEY = ['entitlement'];
 export function useEntitlementSync() {
   const { billing } = useServices();
   const { premiumSource } = useSettings();
-  const writeDatabase = useDatabaseWrite();
+  const updateSettings = useUpdateSettings();
   const { data: ownedProductIds, dataUpdatedAt } = useQuery({
     queryKey: ENTITLEMENT_KEY,
     queryFn: () => billing.entitlement(),
@@ -27,9 +26,9 @@ export function useEntitlementSync() {
   useEffect(() => {
     const purchaseState = ownedProductIds && getPurchaseState(ownedProductIds);
     if (purchaseState && purchaseState.premiumSource !== premiumSource) {
-      writeDatabase(['settings'], (connection) => updateSettings(connection, purchaseState));
+      updateSettings(purchaseState);
     }
-  }, [ownedProductIds, dataUpdatedAt, premiumSource, writeDatabase]);
+  }, [ownedProductIds, dataUpdatedAt, premiumSource, updateSettings]);
 }
 
 export function useProducts() {

@@ -19,6 +19,11 @@ export function describeFoodOrigin({ brand, stapleKey, isPrepared }) {
   return joinDetails(brand, stapleKey && t('food.staple'), isPrepared && t('food.asPrepared'));
 }
 
+/** A null `verdict` reads "No density". */
+export function describeVerdict(verdict) {
+  return t(`verdicts.${verdict ?? 'none'}`);
+}
+
 export function describeServing({ stapleKey, servingG, servingUnit }) {
   const staple = STAPLE_FOODS.find(({ key }) => key === stapleKey);
   const label = staple ? t(`servings.${staple.servingKey}`) : t('food.oneServing');

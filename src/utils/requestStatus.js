@@ -8,3 +8,7 @@ export function getRequestStatus({ isPending, isFetching, error }) {
   }
   return 'done';
 }
+
+export function isFailureStatus(status) {
+  return status === 'offline' || status === 'busy';
+}

@@ -13,6 +13,7 @@ import { normalizeBarcode } from '../../../domain/barcode';
 import { createFood, isFoodComplete } from '../../../domain/food';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useBarcodeLookup } from '../../../hooks/useBarcodeLookup';
+import { isFailureStatus } from '../../../utils/requestStatus';
 import { useFoodNavigation } from '../useFoodNavigation';
 import ConnectionError from './ConnectionError';
 
@@ -67,7 +68,7 @@ export default function LookupPanel({ barcode, onScanAgain }) {
       </BottomPanel>
     );
   }
-  if (status === 'offline' || status === 'busy') {
+  if (isFailureStatus(status)) {
     return (
       <BottomPanel>
         <ConnectionError status={status} onRetry={() => retryLookup()} style={styles.state}>

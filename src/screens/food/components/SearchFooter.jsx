@@ -5,6 +5,7 @@ import EmptyState from '../../../components/ui/EmptyState';
 import SectionHeader from '../../../components/ui/SectionHeader';
 import SkeletonRows from '../../../components/ui/SkeletonRows';
 import { createFood } from '../../../domain/food';
+import { isFailureStatus } from '../../../utils/requestStatus';
 import { useFoodNavigation } from '../useFoodNavigation';
 import ConnectionError from './ConnectionError';
 import DataCredit from './DataCredit';
@@ -31,7 +32,7 @@ export default function SearchFooter({ query, status, hasResults, hasOnlineResul
       </>
     );
   }
-  if (status === 'offline' || status === 'busy') {
+  if (isFailureStatus(status)) {
     return <ConnectionError status={status} foodName={query} onRetry={onRetry} />;
   }
   if (!hasResults) {
