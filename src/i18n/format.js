@@ -4,6 +4,7 @@ import { roundToTenth } from '../utils/rounding';
 
 export const MISSING_VALUE = '–';
 
+const RIGHT_TO_LEFT_ISOLATE = '\u2067';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const NUMBER_STYLES = {
@@ -107,9 +108,14 @@ export function formatTime(timeKey) {
 
 /** Keeps `text`, such as a Latin food name, from reordering right-to-left text around it. */
 export function isolateText(text) {
-  return activeLocale.direction === 'rtl'
-    ? FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE
-    : text;
+  if (activeLocale.direction !== 'rtl') {
+    return text;
+  }
+  // Direction detection skips nested isolates, so it would read composed text as left-to-right.
+  const isolate = text.includes(FIRST_STRONG_ISOLATE)
+    ? RIGHT_TO_LEFT_ISOLATE
+    : FIRST_STRONG_ISOLATE;
+  return isolate + text + POP_DIRECTIONAL_ISOLATE;
 }
 
 /** Joins independent facts into one line, leaving out empty ones. */

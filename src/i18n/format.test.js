@@ -11,6 +11,7 @@ import {
   formatRelativeDate,
   formatTime,
   formatWeekday,
+  isolateText,
 } from './format';
 
 const LANGUAGE_TAGS = Object.values(LANGUAGES).map(({ languageTag }) => languageTag);
@@ -116,4 +117,10 @@ test('keeps the numbering system that the phone asks for', () => {
   applyLanguageTag('ar-EG-u-nu-latn');
 
   expect(formatNumber(25.5)).toBe('25.5');
+});
+
+test('text composed of isolates stays right-to-left when it is isolated again', () => {
+  applyLanguageTag('ar');
+
+  expect(isolateText('2 × \u2068Shake\u2069')).toBe('\u20672 × \u2068Shake\u2069\u2069');
 });
